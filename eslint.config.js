@@ -1,0 +1,76 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// A layer may import only the layers after it.
+const LAYERS = [
+  'app',
+  'components',
+  'state',
+  'platform',
+  'services',
+  'theme',
+  'i18n',
+  'crypto',
+  'domain',
+];
+const WITHOUT_REACT = ['services', 'i18n', 'crypto', 'domain'];
+const REACT_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*'];
+
+const foldersOf = (layers) => layers.flatMap((layer) => [`@/${layer}`, `@/${layer}/**`]);
+
+function forbidImports(files, patterns) {
+  const escapes = { regex: '^\\.\\./\\.\\./\\.\\./', message: 'Reach another layer through @/.' };
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [...patterns, escapes] }] },
+  };
+}
+
+function layerRules(layer, position) {
+  const higher = foldersOf(LAYERS.slice(0, position));
+  return forbidImports(
+    [`src/${layer}/**`],
+    [
+      higher.length > 0 && { group: higher, message: `${layer} may import only lower layers.` },
+      WITHOUT_REACT.includes(layer) && {
+        regex: `^(${REACT_PACKAGES.join('|').replaceAll('*', '.*')})$`,
+        message: `${layer} also runs in Node.`,
+      },
+    ].filter(Boolean),
+  );
+}
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'data', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
+  expo,
+  {
+    rules: {
+      // TypeScript and the bundlers check these, and know the platform suffixes.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'server/src/**/*.ts'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  ...LAYERS.map(layerRules),
+  forbidImports(
+    ['server/src/**'],
+    [
+      {
+        group: foldersOf(LAYERS.filter((layer) => layer !== 'domain')),
+        message: 'The server shares only the domain: it can decrypt nothing.',
+      },
+    ],
+  ),
+  {
+    files: ['src/components/**/*.tsx'],
+    rules: {
+      'react/jsx-no-literals': ['error', { allowedStrings: ['·'] }],
+    },
+  },
+  { files: ['tests/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);
