@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { accountRoutes } from './accounts';
+import { capsuleRoutes } from './capsules';
+import { mediaRoutes } from './media';
+import { memoryRoutes } from './memories';
+import { noticeRoutes } from './notices';
+import { peopleRoutes } from './people';
+import type { Route } from './route';
+
+export const routes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Check that the server and its database answer',
+    isPublic: true,
+    response: z.object({ status: z.literal('ok') }),
+  },
+  ...accountRoutes,
+  ...capsuleRoutes,
+  ...peopleRoutes,
+  ...memoryRoutes,
+  ...mediaRoutes,
+  ...noticeRoutes,
+} as const satisfies Record<string, Route>;
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

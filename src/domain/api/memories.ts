@@ -1,0 +1,154 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  base64UpTo,
+  count,
+  id,
+  instant,
+  MEDIA_PARTS,
+  MEMORY_KINDS,
+  person,
+  REVIEW_STATES,
+  smallCiphertext,
+} from '../model';
+import { REFUSAL_CODES } from '../refusals';
+import { declaredMedia, mediaObject, uploadTarget } from './media';
+import { byId, done, pageOf, pageQuery, type Route } from './route';
+
+const encMeta = base64UpTo(LIMITS.detailsBytes);
+
+export const memory = z.object({
+  id,
+  capsuleId: id,
+  author: person,
+  kind: z.enum(MEMORY_KINDS),
+  isSurprise: z.boolean(),
+  review: z.enum(REVIEW_STATES),
+  /** Left out by the clock, not by an owner. */
+  hasFaded: z.boolean(),
+  /** Who made the standing decision. Shown to owners only. */
+  decidedBy: person.nullable(),
+  /** Starts at 1 and rises with each edit. */
+  revision: count,
+  fadeAt: instant,
+  createdAt: instant,
+  encMeta: z.string(),
+  keyWrap: z.string(),
+  surpriseKeyWrap: z.string().nullable(),
+  media: z.array(mediaObject),
+});
+export type Memory = z.infer<typeof memory>;
+
+export const memoryDraft = z.object({
+  id,
+  capsuleId: id,
+  kind: z.enum(MEMORY_KINDS),
+  isSurprise: z.boolean(),
+  encMeta,
+  keyWrap: smallCiphertext,
+  surpriseKeyWrap: smallCiphertext.nullable(),
+  media: z.array(declaredMedia).max(MEDIA_PARTS.length),
+});
+export type MemoryDraft = z.infer<typeof memoryDraft>;
+
+/** A decision names what the owner saw. Undo is a decision back to the earlier state. */
+const decision = z.object({
+  review: z.enum(REVIEW_STATES),
+  seenReview: z.enum(REVIEW_STATES),
+  seenRevision: count,
+});
+export type Decision = z.infer<typeof decision>;
+
+const decisionResult = z.object({
+  memoryId: id,
+  refusal: z.enum(REFUSAL_CODES).nullable(),
+  /** How the memory stands now; null when it is gone or hidden from the caller. */
+  standing: memory
+    .pick({ review: true, hasFaded: true, decidedBy: true, revision: true, fadeAt: true })
+    .nullable(),
+});
+export type DecisionResult = z.infer<typeof decisionResult>;
+
+export const memoryFilter = z.object({
+  review: z.enum(REVIEW_STATES).optional(),
+  authorId: id.optional(),
+  kind: z.enum(MEMORY_KINDS).optional(),
+  /** `newest` is by `createdAt` then id, both falling; `fading` is by `fadeAt`, `createdAt`, id, all rising. */
+  order: z.enum(['newest', 'fading']).default('newest'),
+});
+export type MemoryFilter = z.input<typeof memoryFilter>;
+
+export const memoryRoutes = {
+  draftMemory: {
+    method: 'POST',
+    path: '/memories',
+    summary: 'Start or resume an add: says which segments are still missing',
+    isRepeatable: true,
+    body: memoryDraft,
+    response: z.object({ isCommitted: z.boolean(), uploads: z.array(uploadTarget) }),
+  },
+  commitMemory: {
+    method: 'POST',
+    path: '/memories/:id/commit',
+    summary: 'Finish an add; once it has succeeded it keeps succeeding, even after sealing',
+    isRepeatable: true,
+    params: byId,
+    response: done,
+  },
+  listMemories: {
+    method: 'GET',
+    path: '/capsules/:id/memories',
+    summary: 'List the memories that the caller may see',
+    params: byId,
+    query: pageQuery.extend(memoryFilter.shape),
+    response: pageOf(memory),
+  },
+  lookUpMemories: {
+    method: 'POST',
+    path: '/capsules/:id/memories/lookup',
+    summary: 'Read memories by id; those that are gone or hidden are left out',
+    isRepeatable: true,
+    params: byId,
+    body: z.object({ memoryIds: z.array(id).min(1).max(LIMITS.pageSize) }),
+    response: z.object({ items: z.array(memory) }),
+  },
+  editMemory: {
+    method: 'PATCH',
+    path: '/memories/:id',
+    summary: 'Replace the encrypted details: back to pending, with 30 new days',
+    isRepeatable: true,
+    params: byId,
+    body: z.object({ seenRevision: count, encMeta }),
+    response: memory,
+  },
+  deleteMemory: {
+    method: 'DELETE',
+    path: '/memories/:id',
+    summary: "Delete one's own memory or draft for good",
+    isRepeatable: true,
+    params: byId,
+    response: done,
+  },
+  reviewMemory: {
+    method: 'POST',
+    path: '/memories/:id/review',
+    summary: 'Approve a memory, leave it out, or return it to pending',
+    params: byId,
+    body: decision,
+    response: memory,
+  },
+  reviewMemories: {
+    method: 'POST',
+    path: '/capsules/:id/reviews',
+    summary: 'Decide on many memories, with a result for each',
+    params: byId,
+    body: z.object({
+      decisions: z
+        .array(decision.extend({ memoryId: id }))
+        .min(1)
+        .max(LIMITS.decisionsPerRequest),
+    }),
+    response: z.object({ results: z.array(decisionResult) }),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { count, id, instant, NOTICE_TYPES, person } from '../model';
+import { done, pageOf, pageQuery, type Route } from './route';
+
+export const notice = z.object({
+  id,
+  type: z.enum(NOTICE_TYPES),
+  capsuleId: id,
+  at: instant,
+  actor: person.nullable(),
+  /** The new opening time for `date_moved`; the first fade for `fading_soon`. */
+  dueAt: instant.nullable(),
+  /** How many memories, for `fading_soon`. */
+  memoryCount: count.nullable(),
+});
+export type Notice = z.infer<typeof notice>;
+
+/**
+ * Server-sent events on `GET /events`. They only say what to read again, so a missed one loses
+ * nothing: `ready` starts every connection and means that anything may have changed.
+ */
+export const liveEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready') }),
+  /** Its state, face, people or invitations changed, or the reader's place in it. */
+  z.object({ type: z.literal('capsule'), capsuleId: id }),
+  /** These memories were added, edited, decided on or deleted, and the counts with them. */
+  z.object({ type: z.literal('memories'), capsuleId: id, memoryIds: z.array(id) }),
+  z.object({ type: z.literal('notices') }),
+]);
+export type LiveEvent = z.infer<typeof liveEvent>;
+
+export const LIVE_EVENTS_PATH = '/events';
+/** The server sends a comment this often, so that a dead connection is noticed. */
+export const LIVE_HEARTBEAT_MS = 20_000;
+
+export const noticeRoutes = {
+  listNotices: {
+    method: 'GET',
+    path: '/notices',
+    summary: 'List unread notices, oldest first',
+    query: pageQuery,
+    response: pageOf(notice),
+  },
+  markNoticesRead: {
+    method: 'POST',
+    path: '/notices/read',
+    summary: 'Mark notices as read',
+    isRepeatable: true,
+    body: z.object({ noticeIds: z.array(id).min(1).max(LIMITS.pageSize) }),
+    response: done,
+  },
+  registerDevice: {
+    method: 'POST',
+    path: '/devices',
+    summary: "Store this device's push token",
+    isRepeatable: true,
+    body: z.object({
+      token: z.string().regex(/^[\w:.-]{1,512}$/),
+      platform: z.enum(['ios', 'android', 'web']),
+    }),
+    response: done,
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { letterDocument } from './letter';
+import { LIMITS } from './limits';
+import { count, id } from './model';
+import { captionField, placeField } from './text';
+
+const pixelSize = { width: count, height: count };
+
+/** A closed list, so that no member can make another's browser treat a file as a page. */
+const photoContent = z.object({
+  kind: z.literal('photo'),
+  mimeType: z.enum(['image/jpeg', 'image/png', 'image/webp']),
+  /** As shown, after the orientation is applied. */
+  ...pixelSize,
+  /** Base64 SHA-256 that is equal for identical photos. */
+  contentHash: z.string(),
+});
+
+const videoContent = z.object({
+  kind: z.literal('video'),
+  mimeType: z.enum(['video/mp4', 'video/quicktime', 'video/webm']),
+  ...pixelSize,
+  durationMs: count,
+});
+
+const voiceContent = z.object({
+  kind: z.literal('voice'),
+  mimeType: z.enum(['audio/mp4', 'audio/wav']),
+  durationMs: count,
+  /** Loudness from 0 to 100. */
+  waveform: z.array(z.int().min(0).max(100)).max(LIMITS.waveformBars),
+});
+
+const letterContent = z.object({
+  kind: z.literal('letter'),
+  stationeryId: z.string().max(40),
+  body: letterDocument,
+});
+
+export const memoryContent = z.discriminatedUnion('kind', [
+  photoContent,
+  videoContent,
+  voiceContent,
+  letterContent,
+]);
+export type MemoryContent = z.infer<typeof memoryContent>;
+export type ContentOf<Kind extends MemoryContent['kind']> = Extract<MemoryContent, { kind: Kind }>;
+
+/** What a person types about a memory. */
+export const memoryNotes = z.object({
+  caption: captionField,
+  /** A calendar day with no zone, so that it is the same day for every reader. */
+  takenDay: z.iso.date(),
+  placeName: placeField,
+  taggedUserIds: z.array(id).max(LIMITS.taggedPeople),
+});
+export type MemoryNotes = z.infer<typeof memoryNotes>;
+
+/** The plaintext of `encMeta`. */
+export const memoryDetails = memoryNotes.extend({ content: memoryContent });
+export type MemoryDetails = z.infer<typeof memoryDetails>;

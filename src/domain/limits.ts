@@ -1,0 +1,46 @@
+import { DAY, HOUR, MINUTE, SECOND } from './time';
+
+export const KIB = 1024;
+export const MIB = 1024 * KIB;
+
+/** Text limits count characters as people do: an emoji is one. */
+export const LIMITS = {
+  titleCharacters: 60,
+  displayNameCharacters: 60,
+  captionCharacters: 500,
+  placeCharacters: 120,
+  letterCharacters: 10_000,
+  passwordMinCharacters: 8,
+  passwordMaxCharacters: 256,
+  taggedPeople: 200,
+
+  photosPerBatch: 50,
+  photoPixels: 210_000_000,
+  photoBytes: 150 * MIB,
+  thumbnailEdge: 512,
+  previewEdge: 1600,
+  videoMs: 30 * SECOND,
+  /** Cameras overshoot their own limit by a few frames, so anything under this passes. */
+  videoRefusedFromMs: 30_500,
+  videoBytes: 600 * MIB,
+  voiceMs: 5 * MINUTE,
+  voiceBytes: 50 * MIB,
+  waveformBars: 96,
+
+  /** Ciphertext travels in segments, so a broken upload resends no more than one. */
+  segmentBytes: 8 * MIB,
+  renditionBytes: 8 * MIB,
+  coverBytes: 600 * KIB,
+  detailsBytes: 1536 * KIB,
+
+  pageSize: 200,
+  decisionsPerRequest: 5000,
+
+  minimumLeadMs: HOUR,
+  fadeAfterMs: 30 * DAY,
+  fadeRemindersMs: [7 * DAY, DAY],
+  invitationLifetimeMs: 14 * DAY,
+  pinAttempts: 5,
+  downloadUrlLifetimeMs: MINUTE,
+  uploadUrlLifetimeMs: 15 * MINUTE,
+} as const;

@@ -1,0 +1,82 @@
+import type { DeclaredMedia } from '../api/media';
+import type { Decision } from '../api/memories';
+import { LIMITS, MIB } from '../limits';
+import type { MediaPart, MemoryKind, ReviewState } from '../model';
+import type { Objection } from '../refusals';
+import { type Standing, whyNotCollecting, whyNotOwner } from './capsule';
+import type { MemoryFacts } from './visibility';
+
+export function whyNotAdd(standing: Standing, isSurprise = false): Objection {
+  if (standing.role === 'viewer') return 'viewers_cannot_add';
+  return whyNotCollecting(standing) ?? (isSurprise ? whyNotOwner(standing) : null);
+}
+
+export function whyNotDelete(standing: Standing, memory: Pick<MemoryFacts, 'isOwn'>): Objection {
+  return memory.isOwn ? whyNotCollecting(standing) : 'authors_only';
+}
+
+export function whyNotEdit(
+  standing: Standing,
+  memory: Pick<MemoryFacts, 'isOwn' | 'isSurprise'>,
+): Objection {
+  return memory.isOwn ? whyNotAdd(standing, memory.isSurprise) : 'authors_only';
+}
+
+export function whyNotReview(standing: Standing): Objection {
+  return whyNotOwner(standing) ?? whyNotCollecting(standing);
+}
+
+/** A decision stands only if the memory is still as the owner saw it. */
+export function whyNotDecide(
+  memory: { isSurprise: boolean; review: ReviewState; revision: number },
+  decision: Decision,
+): Objection {
+  if (memory.revision !== decision.seenRevision) return 'memory_edited';
+  if (memory.review !== decision.seenReview) return 'already_decided';
+  return memory.isSurprise && decision.review === 'pending' ? 'surprise_needs_decision' : null;
+}
+
+/** After an add or an edit. A surprise's author has just approved it on its preview. */
+export function reviewOnArrival(isSurprise: boolean): ReviewState {
+  return isSurprise ? 'approved' : 'pending';
+}
+
+/** `submittedAt` is when the memory was added or last edited. */
+export function fadeTime(submittedAt: number, opensAt: number): number {
+  return Math.min(submittedAt + LIMITS.fadeAfterMs, opensAt);
+}
+
+const FULL_BYTES: Record<MemoryKind, number> = {
+  photo: LIMITS.photoBytes,
+  video: LIMITS.videoBytes,
+  voice: LIMITS.voiceBytes,
+  letter: 0,
+};
+
+/** More than the stream format adds to the largest file. */
+const CIPHER_OVERHEAD_BYTES = MIB / 16;
+
+export function segmentCount(bytes: number): number {
+  return Math.ceil(bytes / LIMITS.segmentBytes);
+}
+
+export function segmentLength(bytes: number, segment: number): number {
+  return Math.min(LIMITS.segmentBytes, bytes - segment * LIMITS.segmentBytes);
+}
+
+function byteLimit(kind: MemoryKind, part: MediaPart): number {
+  return (part === 'full' ? FULL_BYTES[kind] : LIMITS.renditionBytes) + CIPHER_OVERHEAD_BYTES;
+}
+
+export function whyNotTheseMedia(kind: MemoryKind, media: DeclaredMedia[]): Objection {
+  const parts = new Set(media.map(({ part }) => part));
+  const isWellFormed =
+    (kind === 'letter' ? parts.size === 0 : parts.has('full')) &&
+    parts.size === media.length &&
+    new Set(media.map(({ id }) => id)).size === media.length;
+  if (!isWellFormed) return 'invalid_request';
+  if (media.some(({ part, bytes }) => bytes > byteLimit(kind, part))) return 'too_large';
+  return media.every(({ bytes, segmentHashes }) => segmentHashes.length === segmentCount(bytes))
+    ? null
+    : 'invalid_request';
+}

@@ -1,0 +1,47 @@
+import type { InvitationState, Role } from '../model';
+import type { Objection, RefusalCode } from '../refusals';
+import { type Standing, whyNotOwner } from './capsule';
+
+export interface Headcount {
+  members: number;
+  owners: number;
+}
+
+export function whyNotChangeRole(
+  standing: Standing,
+  change: { from: Role; to: Role },
+  { owners }: Pick<Headcount, 'owners'>,
+): Objection {
+  if (standing.role !== 'owner') return 'owners_only';
+  if (change.from === change.to) return null;
+  if (standing.state === 'open') return 'roles_fixed';
+  return change.from === 'owner' && owners <= 1 ? 'last_owner' : null;
+}
+
+export function whyNotRemove(standing: Standing, target: { isSelf: boolean }): Objection {
+  return whyNotOwner(standing) ?? (target.isSelf ? 'not_yourself' : null);
+}
+
+export type LeavingEffect = 'just_leaves' | 'needs_successor' | 'deletes_capsule';
+
+export function leavingEffect(role: Role, { members, owners }: Headcount): LeavingEffect {
+  if (members <= 1) return 'deletes_capsule';
+  return role === 'owner' && owners <= 1 ? 'needs_successor' : 'just_leaves';
+}
+
+export function invitationStateAt(
+  invitation: { state: InvitationState; expiresAt: number },
+  now: number,
+): InvitationState {
+  return invitation.state === 'open' && invitation.expiresAt <= now ? 'expired' : invitation.state;
+}
+
+const CLOSED_INVITATION: Record<Exclude<InvitationState, 'open'>, RefusalCode> = {
+  used: 'invitation_used',
+  revoked: 'invitation_revoked',
+  expired: 'invitation_expired',
+};
+
+export function whyNotUseInvitation(state: InvitationState): Objection {
+  return state === 'open' ? null : CLOSED_INVITATION[state];
+}

@@ -1,0 +1,67 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+import { LIMITS } from './limits';
+
+/** What can be wrong with a field. Schemas use these as messages, and forms translate them. */
+export type FieldProblem =
+  'required' | 'too_long' | 'bad_characters' | 'bad_email' | 'short_password' | 'bad_pin';
+
+const problem = (name: FieldProblem): FieldProblem => name;
+
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+export function textUpTo(characters: number): z.ZodString {
+  return z
+    .string()
+    .refine(
+      (text) => text.length <= characters || countCharacters(text) <= characters,
+      problem('too_long'),
+    );
+}
+
+function requiredLine(characters: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, problem('required'))
+    .max(characters * 32, { error: problem('too_long'), abort: true })
+    .regex(/^[^\u0000-\u001f]*$/, problem('bad_characters')) // eslint-disable-line no-control-regex
+    .refine((text) => countCharacters(text) <= characters, problem('too_long'));
+}
+
+/** Lower-cases ASCII text, also when a Turkish keyboard typed its "i" as İ or ı. */
+export function foldTypedCase(text: string): string {
+  return text
+    .replace(/[İı]/g, 'i')
+    .toLowerCase()
+    .replace(/i\u0307/g, 'i');
+}
+
+export const titleField = requiredLine(LIMITS.titleCharacters);
+export const displayNameField = requiredLine(LIMITS.displayNameCharacters);
+export const captionField = textUpTo(LIMITS.captionCharacters);
+export const placeField = textUpTo(LIMITS.placeCharacters);
+
+export const emailField = z
+  .string()
+  .max(320, { error: problem('too_long'), abort: true })
+  .overwrite((text) => foldTypedCase(text.replace(/\s/g, '')))
+  .regex(/^[^@\u0000-\u001f]+@[^@.\u0000-\u001f]+(\.[^@.\u0000-\u001f]+)+$/, problem('bad_email')); // eslint-disable-line no-control-regex
+
+export const passwordField = z
+  .string()
+  .min(1, problem('required'))
+  .max(LIMITS.passwordMaxCharacters, problem('too_long'));
+
+export const newPasswordField = passwordField.min(
+  LIMITS.passwordMinCharacters,
+  problem('short_password'),
+);
+
+export const pinField = z
+  .string()
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .regex(/^\d{4}$/, problem('bad_pin'));
