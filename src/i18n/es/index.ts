@@ -1,0 +1,31 @@
+import { account } from './account';
+import { capsule } from './capsule';
+import { capture } from './capture';
+import { common } from './common';
+import { failures } from './failures';
+import { letter } from './letter';
+import { memory } from './memory';
+import { notices } from './notices';
+import { people } from './people';
+import { photo } from './photo';
+import { queue } from './queue';
+import { review } from './review';
+import { video } from './video';
+import { voice } from './voice';
+
+export const es = {
+  account,
+  capsule,
+  capture,
+  common,
+  failures,
+  letter,
+  memory,
+  notices,
+  people,
+  photo,
+  queue,
+  review,
+  video,
+  voice,
+};

@@ -1,0 +1,18 @@
+import type { Bytes } from '@/crypto/engine';
+
+import type { ByteSource } from './adapters';
+
+export function sourceFromBytes(bytes: Bytes): ByteSource {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
+
+export function sourceFromBlob(blob: Blob): ByteSource {
+  return {
+    size: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  };
+}
