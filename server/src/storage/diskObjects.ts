@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { open, readdir, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import { makeDirectory, writeDurably } from './durableFiles';
+import { type LinkSigning, localObjects, type Shelf } from './localObjects';
+import { OBJECT_KEY, type ObjectStore } from './objectStore';
+
+const INCOMING = 'incoming';
+
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
+/** Objects as files, spread over 256 folders by the start of their key. */
+export function diskShelf(directory: string): Shelf {
+  function pathOf(key: string): string {
+    if (!OBJECT_KEY.test(key)) throw new Error(`Not an object key: ${key}`);
+    return join(directory, key.slice(0, 2), key);
+  }
+
+  return {
+    async write(key, content) {
+      await makeDirectory(join(directory, INCOMING));
+      await makeDirectory(dirname(pathOf(key)));
+      await writeDurably(pathOf(key), content, join(directory, INCOMING, randomUUID()));
+    },
+    size: (key) => stat(pathOf(key)).then(({ size }) => size, nullIfMissing),
+    read: (key) => open(pathOf(key)).then((file) => file.createReadStream(), nullIfMissing),
+    async remove(keys) {
+      for (const key of keys) await rm(pathOf(key), { force: true });
+    },
+    async *list() {
+      const folders = await readdir(directory, { withFileTypes: true }).catch(nullIfMissing);
+      for (const folder of folders?.filter((entry) => entry.isDirectory()) ?? []) {
+        const names = await readdir(join(directory, folder.name));
+        for (const key of names.filter((name) => OBJECT_KEY.test(name))) {
+          const facts = await stat(pathOf(key)).catch(nullIfMissing);
+          if (facts) yield { key, storedAt: facts.mtimeMs };
+        }
+      }
+    },
+  };
+}
+
+export async function openDiskObjects(
+  directory: string,
+  signing: LinkSigning,
+): Promise<ObjectStore> {
+  // Whatever is here was cut off by a crash, and was never acknowledged.
+  await rm(join(directory, INCOMING), { recursive: true, force: true });
+  return localObjects(diskShelf(directory), signing);
+}
