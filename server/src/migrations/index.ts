@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+
+import type { Sql } from '../tables';
+import { initialTables } from './001-initial-tables';
+import { bookkeepingTriggers } from './002-bookkeeping-triggers';
+
+/** Forward only: add to the end, and never change one that has been released. */
+const MIGRATIONS: string[][] = [initialTables, bookkeepingTriggers];
+const MIGRATION_LOCK = 7_142_001;
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export class NewerDataError extends Error {
+  constructor(found: number) {
+    super(
+      `This data was written by a newer version (schema ${found}; this one knows ${SCHEMA_VERSION}). Update the server.`,
+    );
+    this.name = 'NewerDataError';
+  }
+}
+
+/** All or nothing, and one process at a time. */
+export async function migrate(database: { sql: Sql }): Promise<void> {
+  await database.sql.transaction().execute(async (db) => {
+    await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(db);
+    await sql`create table if not exists schema_migrations (version int primary key)`.execute(db);
+    const applied = await db.selectFrom('schema_migrations').select('version').execute();
+    const current = Math.max(0, ...applied.map(({ version }) => version));
+    if (current > SCHEMA_VERSION) throw new NewerDataError(current);
+
+    for (const [offset, statements] of MIGRATIONS.slice(current).entries()) {
+      for (const statement of statements) await sql.raw(statement).execute(db);
+      await db
+        .insertInto('schema_migrations')
+        .values({ version: current + offset + 1 })
+        .execute();
+    }
+  });
+}
