@@ -32,7 +32,7 @@ export interface ObjectStore {
   routes?: FastifyPluginAsync;
 }
 
-export const OBJECT_KEY = /^[0-9a-f-]{36}\.\d+\.[0-9a-f]{64}$/;
+export const OBJECT_KEY = /^[0-9a-f]{2}[0-9a-f.-]{1,200}$/;
 
 /** The key holds the hash, so no upload URL, however old, can put other bytes under it. */
 export function objectKey(mediaId: string, segment: number, sha256: string): string {
