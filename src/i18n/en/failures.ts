@@ -1,1 +1,22 @@
-export const failures = {};
+import { REFUSAL_CODES, type RefusalCode, REFUSALS } from '@/domain/refusals';
+
+const serverSentences = Object.fromEntries(
+  REFUSAL_CODES.map((code) => [code, REFUSALS[code][1]]),
+) as Record<RefusalCode, string>;
+
+/** The server's own sentences, but for those written for programmers, and the device's. */
+export const failures = {
+  ...serverSentences,
+  offline: "You're offline",
+  device_full: 'This device is out of space. Free some, then try again.',
+  unreadable: "This couldn't be decrypted. It may be damaged.",
+  download_failed: 'The download failed. Try again.',
+  bad_phrase: "That isn't a recovery phrase. Check all 12 words and their order.",
+  bad_link: "That isn't an invitation link. Paste the whole link.",
+  unverified_key: "This person's key couldn't be verified. Use a new invitation.",
+  unexpected: 'Something went wrong. Try again.',
+  invalid_request: "The server couldn't accept this. Check what you entered.",
+  not_found: "This is no longer here, or you don't have access to it.",
+  id_taken: 'This clashes with something already saved.',
+  upload_corrupt: 'The upload was damaged on its way.',
+};

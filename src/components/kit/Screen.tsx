@@ -1,0 +1,99 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme';
+
+import { Backdrop } from './Backdrop';
+import { Header, type HeaderProps } from './Header';
+
+/** What a list must leave free at its end to clear the Dock or a floating button. */
+export const FLOATING_CLEARANCE = sizes.dock + 2 * spacing.xxl;
+
+interface ScreenProps extends HeaderProps {
+  /**
+   * `scroll` pads and spaces its children. `list` gives one child the whole column, without
+   * gutters, so that a list can pad its own content and cast shadows. `fixed` has gutters.
+   */
+  body?: 'scroll' | 'list' | 'fixed';
+  /** Pinned under the body and above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the end of the body: the Dock or a button. */
+  floating?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  body = 'scroll',
+  footer,
+  floating,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const homeBar = Math.max(insets.bottom, spacing.lg);
+  const bodyEnd = footer ? 0 : homeBar;
+  return (
+    <View role="main" style={[styles.fill, { paddingTop: insets.top }]}>
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header.title || header.back || header.tools ? (
+          <View style={[styles.column, styles.gutters]}>
+            <Header {...header} />
+          </View>
+        ) : null}
+        <View style={styles.fill}>
+          {body === 'scroll' ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.column,
+                styles.gutters,
+                styles.stack,
+                styles.scrolled,
+                { paddingBottom: bodyEnd + (floating ? FLOATING_CLEARANCE : spacing.lg) },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View
+              style={[
+                styles.fill,
+                styles.column,
+                body === 'fixed' && [styles.gutters, styles.stack, { paddingBottom: bodyEnd }],
+              ]}
+            >
+              {children}
+            </View>
+          )}
+          {floating ? <View style={[styles.floating, { bottom: bodyEnd }]}>{floating}</View> : null}
+        </View>
+        {footer ? (
+          <View style={[styles.column, styles.gutters, styles.footer, { paddingBottom: homeBar }]}>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  gutters: { paddingHorizontal: spacing.gutter },
+  stack: { gap: spacing.lg, paddingTop: spacing.sm },
+  scrolled: { flexGrow: 1 },
+  footer: { gap: spacing.sm + 2, paddingTop: spacing.md },
+  floating: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '@/state/locale';
+import { radii, sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Leave it out where the sheet is mounted only while it is open. */
+  isOpen?: boolean;
+  onClose(): void;
+  onGone?(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  isOpen = true,
+  footer,
+  children,
+  ...overlay
+}: SheetProps): ReactNode {
+  const t = useT();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      {...overlay}
+      label={title}
+      isOpen={isOpen}
+      placement="flex-end"
+      style={[styles.sheet, { paddingBottom: Math.max(bottom, spacing.md) }]}
+    >
+      <View style={styles.header}>
+        <Text variant="cardTitle" role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.column,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1, paddingLeft: spacing.xs },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  footer: { gap: spacing.sm + 2, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

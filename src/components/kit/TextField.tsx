@@ -1,0 +1,103 @@
+import { type ReactNode, type Ref, useId, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { countCharacters } from '@/domain/text';
+import { useFormat, useT } from '@/state/locale';
+import { colors, fieldBox, sizes, spacing, typography } from '@/theme';
+
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+  value: string;
+  /** Shows a count as the limit nears. Text past the limit is kept, so that nothing is lost. */
+  limit?: number;
+  ref?: Ref<TextInput>;
+}
+
+const COUNTED_FROM_SHARE = 0.7;
+
+function CharacterCount({ text, limit }: { text: string; limit: number }): ReactNode {
+  const format = useFormat();
+  const count = countCharacters(text);
+  if (count < limit * COUNTED_FROM_SHARE) return null;
+  return (
+    <Text variant="micro" tone={count > limit ? 'danger' : 'tertiary'}>
+      {[count, limit].map(format.number).join(' / ')}
+    </Text>
+  );
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  limit,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
+  const t = useT();
+  const messageId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      messageId={messageId}
+      aside={limit !== undefined && <CharacterCount text={input.value} limit={limit} />}
+    >
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? messageId : undefined}
+          accessibilityHint={error || hint}
+          placeholderTextColor={colors.textTertiary}
+          maxFontSizeMultiplier={2}
+          {...input}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            secureTextEntry && styles.besideReveal,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+            style,
+          ]}
+        />
+        {secureTextEntry && (
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'common.hideTyping' : 'common.showTyping')}
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.reveal}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { ...fieldBox, ...typography.input, paddingVertical: spacing.md, color: colors.text },
+  multiline: { minHeight: 96, lineHeight: 22, textAlignVertical: 'top' },
+  besideReveal: { paddingRight: sizes.button },
+  focused: { borderColor: colors.graphite, backgroundColor: colors.controlDense },
+  invalid: { borderColor: colors.danger },
+  reveal: { position: 'absolute', top: 3, right: 3 },
+});

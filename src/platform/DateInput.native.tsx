@@ -1,0 +1,74 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
+
+import { colors, fieldBox, typography } from '@/theme';
+
+import type { DateInputProps } from './DateInput';
+
+/** Android has no picker for both, so it asks for the day and then for the time. */
+function askAndroid({ mode, value, onChange }: DateInputProps): void {
+  DateTimePickerAndroid.open({
+    mode: 'date',
+    value: value ?? new Date(),
+    onValueChange(_, day) {
+      onChange(day);
+      if (mode === 'date') return;
+      DateTimePickerAndroid.open({
+        mode: 'time',
+        value: day,
+        onValueChange: (_event, moment) => onChange(moment),
+      });
+    },
+  });
+}
+
+export function DateInput(props: DateInputProps): ReactNode {
+  const { mode, value, onChange, label, text, locale, isInvalid } = props;
+  const [isUnfolded, setIsUnfolded] = useState(false);
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') return askAndroid(props);
+    // The calendar shows today as chosen, and reports no tap on a day that is already chosen.
+    if (!value) onChange(new Date());
+    setIsUnfolded(!isUnfolded);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={open}
+        style={({ pressed }) => [
+          styles.box,
+          isInvalid && styles.invalid,
+          pressed && styles.pressed,
+        ]}
+      >
+        <Text style={[typography.input, { color: value ? colors.text : colors.textTertiary }]}>
+          {text}
+        </Text>
+      </Pressable>
+      {isUnfolded && value && (
+        <DateTimePicker
+          mode={mode}
+          display="inline"
+          themeVariant="light"
+          accentColor={colors.graphite}
+          locale={locale}
+          value={value}
+          onValueChange={(_, moment) => onChange(moment)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...fieldBox, justifyContent: 'center' },
+  invalid: { borderColor: colors.danger },
+  pressed: { backgroundColor: colors.controlDense },
+});

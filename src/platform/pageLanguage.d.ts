@@ -1,0 +1,2 @@
+/** Tells screen readers and the hyphenator which language the app is showing. */
+export function declareLanguage(locale: string): void;

@@ -1,0 +1,3 @@
+export function declareLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}
