@@ -1,0 +1,4 @@
+import type * as Adapter from './letterEditor';
+
+export const fetchLetterEditor: typeof Adapter.fetchLetterEditor = () =>
+  import('./letterInput/browserChunk');

@@ -1,0 +1,129 @@
+import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  EnrichedTextInput,
+  type EnrichedTextInputInstance,
+  type EnrichedTextInputProps,
+  type HtmlStyle,
+  type OnChangeStateEvent,
+} from 'react-native-enriched-html';
+
+import { isBlankLetter, letterText } from '@/domain/letter';
+import { letterFromHtml } from '@/services/letter/fromHtml';
+import { letterToHtml } from '@/services/letter/toHtml';
+
+import type { Format, FormatStates, Lettering, LetterInputProps } from './types';
+
+const FORMATS = {
+  bold: { state: 'bold', command: 'toggleBold' },
+  italic: { state: 'italic', command: 'toggleItalic' },
+  underline: { state: 'underline', command: 'toggleUnderline' },
+  heading: { state: 'h1', command: 'toggleH1' },
+  subheading: { state: 'h2', command: 'toggleH2' },
+  bullet: { state: 'unorderedList', command: 'toggleUnorderedList' },
+  numbered: { state: 'orderedList', command: 'toggleOrderedList' },
+} as const satisfies Record<Format, object>;
+
+const NO_MENTIONS: string[] = [];
+/** In a browser this takes the address off every pasted picture and link before it is drawn. */
+const NO_ADDRESSES = { linkRegex: /(?!)/ };
+
+function formatStates(event: OnChangeStateEvent): FormatStates {
+  const states = Object.entries(FORMATS).map(([format, { state }]) => {
+    const { isActive, isBlocking } = event[state];
+    return [format, isBlocking ? 'blocked' : isActive ? 'on' : 'off'];
+  });
+  return Object.fromEntries(states) as FormatStates;
+}
+
+function htmlStyleOf(lettering: Lettering): HtmlStyle {
+  const { ink, bulletSize, markerWidth, markerGap } = lettering;
+  return {
+    h1: { fontSize: lettering.headingSize, bold: true },
+    h2: { fontSize: lettering.subheadingSize, bold: true },
+    ol: { markerColor: ink, marginLeft: markerWidth, gapWidth: markerGap },
+    ul: { bulletColor: ink, bulletSize, marginLeft: markerWidth - bulletSize, gapWidth: markerGap },
+  };
+}
+
+type Props = LetterInputProps & Pick<EnrichedTextInputProps, 'onPasteImages'>;
+
+/** The rich text editor, speaking in letter documents. Markup never leaves this file. */
+export function EnrichedLetterInput({
+  ref,
+  initialLetter,
+  placeholder,
+  label,
+  lettering,
+  minHeight,
+  onChange,
+  onFormatsChange,
+  onFocusChange,
+  onPasteImages,
+}: Props): ReactNode {
+  const editor = useRef<EnrichedTextInputInstance>(null);
+  const [start] = useState(() => ({ html: letterToHtml(initialLetter), placeholder }));
+  const session = useRef({ html: start.html, caret: 0, wasFocused: false });
+  const tidying = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const htmlStyle = useMemo(() => htmlStyleOf(lettering), [lettering]);
+
+  useEffect(() => () => clearTimeout(tidying.current), []);
+  useImperativeHandle(ref, () => ({
+    toggle: (format) => editor.current?.[FORMATS[format].command](),
+    focus: () => editor.current?.focus(),
+  }));
+
+  function read(editorHtml: string): void {
+    const { letter, hadForeignMarkup } = letterFromHtml(editorHtml);
+    // In a browser the editor reports itself empty just before it takes in its first value.
+    if (!session.current.wasFocused && isBlankLetter(letter)) return;
+
+    const html = letterToHtml(letter);
+    if (html !== session.current.html) onChange(letter);
+    session.current.html = html;
+
+    // What a paste brought that the page would not show leaves the editor too.
+    clearTimeout(tidying.current);
+    if (!hadForeignMarkup) return;
+    tidying.current = setTimeout(() => {
+      const pictures = editorHtml.split('<img').length - 1;
+      const caret = Math.min(session.current.caret - pictures, letterText(letter).length);
+      editor.current?.setValue(html);
+      editor.current?.setSelection(Math.max(caret, 0), Math.max(caret, 0));
+    });
+  }
+
+  return (
+    <EnrichedTextInput
+      ref={editor}
+      aria-label={label}
+      defaultValue={start.html}
+      placeholder={start.placeholder}
+      placeholderTextColor={`${lettering.ink}B8`}
+      cursorColor={lettering.ink}
+      selectionColor={`${lettering.ink}44`}
+      scrollEnabled={false}
+      linkRegex={null}
+      mentionIndicators={NO_MENTIONS}
+      sanitizationConfig={NO_ADDRESSES}
+      htmlStyle={htmlStyle}
+      style={{
+        fontFamily: lettering.font.fontFamily,
+        color: lettering.ink,
+        fontSize: lettering.size,
+        lineHeight: lettering.lineHeight,
+        minHeight,
+      }}
+      onChangeHtml={(event) => read(event.nativeEvent.value)}
+      onChangeState={(event) => onFormatsChange(formatStates(event.nativeEvent))}
+      onChangeSelection={(event) => {
+        session.current.caret = event.nativeEvent.end;
+      }}
+      onFocus={() => {
+        session.current.wasFocused = true;
+        onFocusChange(true);
+      }}
+      onBlur={() => onFocusChange(false)}
+      onPasteImages={onPasteImages}
+    />
+  );
+}
