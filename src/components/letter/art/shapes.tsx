@@ -16,6 +16,11 @@ export function steps(count: number): number[] {
   return Array.from({ length: count }, (_, step) => step);
 }
 
+/** A point in the unit square: evenly spread, never in rows, and the same for every reader. */
+export function scatter(place: number): [x: number, y: number] {
+  return [(0.5 + place * 0.754878) % 1, (0.5 + place * 0.56984) % 1];
+}
+
 /** Many dots as one path, which keeps a grid of letter tiles light. */
 export function Dots({ at, color }: { at: readonly Spot[]; color: string }): ReactNode {
   const circles = at.map(
