@@ -1,0 +1,36 @@
+import type { Bytes } from '@/crypto/engine';
+import { LIMITS } from '@/domain/limits';
+
+import { sourceFromBytes } from '../byteSource';
+import type { PreparedMemory } from '../preparedMemory';
+import { cleanClip } from './cleanClip';
+import type { Clip } from './openClip';
+import { lengthOf, type TrimRange } from './trimRange';
+
+/** Cameras open on a dark or blurred frame, so the poster is taken a little way in. */
+const POSTER_AFTER_MS = 500;
+
+export interface FrameRequest {
+  atMs: number;
+  /** The most pixels on the longer side. */
+  edge: number;
+}
+
+/** Upright JPEGs of a clip, one for each request, or none if this device cannot draw it. */
+export type DrawFrames = (requests: FrameRequest[]) => Promise<Bytes[]>;
+
+export async function prepareClip(
+  clip: Clip,
+  range: TrimRange,
+  drawFrames: DrawFrames,
+  onProgress?: (fraction: number) => void,
+): Promise<PreparedMemory> {
+  const atMs = range.startMs + Math.min(POSTER_AFTER_MS, lengthOf(range) / 4);
+  const [{ content, file }, [thumbnail, preview]] = await Promise.all([
+    cleanClip(clip, range, onProgress),
+    drawFrames([LIMITS.thumbnailEdge, LIMITS.previewEdge].map((edge) => ({ atMs, edge }))),
+  ]);
+  const poster = thumbnail &&
+    preview && { thumbnail: sourceFromBytes(thumbnail), preview: sourceFromBytes(preview) };
+  return { content, takenDay: clip.captured?.day ?? null, parts: { ...poster, full: file } };
+}
