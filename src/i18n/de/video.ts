@@ -1,3 +1,67 @@
 import type { Catalogue } from '../catalogue';
 
-export const video: Catalogue['video'] = {};
+export const video: Catalogue['video'] = {
+  title: 'Ein Moment in Bewegung',
+  hint: 'Bis zu %{seconds} Sekunden. Ein längeres Video kannst du hier kürzen.',
+  dropHint: 'Du kannst ein Video auch hierher ziehen.',
+  record: 'Video aufnehmen',
+  choose: 'Video auswählen',
+  chooseAgain: 'Anderes Video nehmen',
+  preparing: 'Dein Video wird vorbereitet …',
+  recordingName: 'Deine Aufnahme',
+  discard: 'Verwerfen',
+  tryAgain: 'Erneut versuchen',
+  notAdded: '%{name} wurde nicht hinzugefügt',
+  faults: {
+    empty: 'Die Datei ist leer.',
+    too_large: 'Die Datei ist größer als %{megabytes} MB. Kürze sie zuerst in deiner Galerie.',
+    not_video:
+      'Das ist kein Video, das sich hinzufügen lässt. Möglich sind MP4, MOV, 3GP, WebM und MKV.',
+    cut_off: 'Die Datei ist unvollständig. Kopiere sie noch einmal oder lade sie neu herunter.',
+    damaged: 'Die Datei ist beschädigt oder nicht lesbar. Versuche eine andere Kopie.',
+    unsupported:
+      'Bild oder Ton haben ein Format, das sich nicht übernehmen lässt. Exportiere das Video zuerst als MP4.',
+  },
+  pickerFailed: 'Das Video ließ sich nicht aus deiner Mediathek holen. Versuche es noch einmal.',
+  oneAtATime: 'Videos werden einzeln hinzugefügt, daher wurde das erste genommen.',
+  tooLong: {
+    title: 'Dieses Video ist zu lang',
+    body: '%{name} dauert %{length}. Kürze es auf höchstens %{seconds} Sekunden, um es hinzuzufügen.',
+    trim: 'Video kürzen',
+  },
+  trimmer: {
+    title: 'Kürzen',
+    close: 'Kürzen abbrechen',
+    selected: '%{length} von %{total}',
+    promise: 'Nur der umrahmte Teil wird hinzugefügt. Der Rest verlässt dieses Gerät nie.',
+    start: 'Anfang',
+    end: 'Ende',
+    startEarlier: 'Früher anfangen',
+    startLater: 'Später anfangen',
+    endEarlier: 'Früher enden',
+    endLater: 'Später enden',
+    play: 'Auswahl abspielen',
+    pause: 'Pause',
+    noPreview:
+      'Dieses Gerät kann das Bild dieses Videos nicht zeigen. Du kannst es trotzdem nach Zeit kürzen und hinzufügen.',
+    confirm: 'Diesen Teil verwenden',
+  },
+  camera: {
+    close: 'Kamera schließen',
+    flip: 'Kamera wechseln',
+    start: 'Aufnahme starten',
+    stop: 'Aufnahme beenden',
+    clock: '%{elapsed} / %{limit}',
+    limit: 'Endet nach %{seconds} Sekunden von selbst',
+    unavailable:
+      'Es ließ sich keine Kamera starten. Schließe andere Apps, die sie nutzen, oder wähle ein Video aus.',
+    failed:
+      'Es wurde nichts aufgenommen. Prüfe, ob auf dem Gerät Platz ist, und versuche es noch einmal.',
+  },
+  player: {
+    play: 'Video abspielen, %{length}',
+    loading: 'Video wird geladen',
+    cannotDraw:
+      'Dieses Gerät kann das Video nicht zeigen. Es bleibt vollständig erhalten: Öffne es auf einem anderen Gerät oder speichere es für einen anderen Player.',
+  },
+};

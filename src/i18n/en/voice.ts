@@ -1,1 +1,29 @@
-export const voice = {};
+export const voice = {
+  title: 'Say it in your own voice',
+  hint: 'Up to %{minutes} minutes. You can listen before you add it.',
+  start: 'Start recording',
+  stop: 'Stop recording',
+  pause: 'Pause recording',
+  resume: 'Resume recording',
+  recording: 'Recording',
+  paused: 'Paused',
+  timeLeft: '%{time} left',
+  saving: 'Keeping your recording…',
+  recordAgain: 'Record again',
+  tryAgain: 'Try again',
+  notKept: 'Your recording is not saved yet',
+  empty:
+    'Nothing was recorded. Check that the microphone isn’t muted, and speak for a little longer.',
+  unavailable: 'No microphone could be started. End any call, or plug one in, and try again.',
+  ended: {
+    limit: 'That’s %{minutes} minutes. Your recording is kept.',
+    interrupted: 'The recording was interrupted. What you said is kept.',
+  },
+  player: {
+    play: 'Play voice note',
+    pause: 'Pause voice note',
+    position: 'Position in the voice note',
+    cannotPlay:
+      'This device can’t play this voice note. It is kept whole: open it on another device.',
+  },
+};

@@ -1,3 +1,64 @@
 import type { Catalogue } from '../catalogue';
 
-export const video: Catalogue['video'] = {};
+export const video: Catalogue['video'] = {
+  title: 'Hareketli bir an ekle',
+  hint: 'En fazla %{seconds} saniye. Daha uzun bir videoyu burada kırpabilirsin.',
+  dropHint: 'Bir videoyu buraya da bırakabilirsin.',
+  record: 'Video çek',
+  choose: 'Video seç',
+  chooseAgain: 'Başka bir video kullan',
+  preparing: 'Videon hazırlanıyor…',
+  recordingName: 'Kaydın',
+  discard: 'Vazgeç',
+  tryAgain: 'Tekrar dene',
+  notAdded: '%{name} eklenmedi',
+  faults: {
+    empty: 'Dosya boş.',
+    too_large: 'Dosya %{megabytes} MB’tan büyük. Önce galerinde kısalt.',
+    not_video: 'Bu, eklenebilecek bir video değil. MP4, MOV, 3GP, WebM ve MKV eklenebilir.',
+    cut_off: 'Dosya yarıda kesilmiş. Yeniden kopyala ya da indir.',
+    damaged: 'Dosya bozuk ya da okunamıyor. Başka bir kopyasını dene.',
+    unsupported: 'Görüntüsü ya da sesi saklanamayan bir biçimde. Önce MP4 olarak dışa aktar.',
+  },
+  pickerFailed: 'Video galerinden alınamadı. Tekrar dene.',
+  oneAtATime: 'Videolar tek tek eklenir; bu yüzden ilki alındı.',
+  tooLong: {
+    title: 'Bu video çok uzun',
+    body: '%{name} %{length} sürüyor. Eklemek için en fazla %{seconds} saniyeye kırp.',
+    trim: 'Videoyu kırp',
+  },
+  trimmer: {
+    title: 'Kırp',
+    close: 'Kırpmayı kapat',
+    selected: '%{length} / %{total}',
+    promise: 'Yalnızca çerçevedeki bölüm eklenir. Gerisi bu cihazdan çıkmaz.',
+    start: 'Başlangıç',
+    end: 'Bitiş',
+    startEarlier: 'Daha erken başlat',
+    startLater: 'Daha geç başlat',
+    endEarlier: 'Daha erken bitir',
+    endLater: 'Daha geç bitir',
+    play: 'Seçimi oynat',
+    pause: 'Duraklat',
+    noPreview:
+      'Bu cihaz videonun görüntüsünü gösteremiyor. Yine de süreye göre kırpıp ekleyebilirsin.',
+    confirm: 'Bu bölümü kullan',
+  },
+  camera: {
+    close: 'Kamerayı kapat',
+    flip: 'Kamerayı değiştir',
+    start: 'Kaydı başlat',
+    stop: 'Kaydı durdur',
+    clock: '%{elapsed} / %{limit}',
+    limit: '%{seconds} saniye sonra kendiliğinden durur',
+    unavailable:
+      'Kamera başlatılamadı. Kamerayı kullanan diğer uygulamaları kapat ya da bir video seç.',
+    failed: 'Hiçbir şey kaydedilmedi. Cihazda yer olduğundan emin olup tekrar dene.',
+  },
+  player: {
+    play: 'Videoyu oynat, %{length}',
+    loading: 'Video yükleniyor',
+    cannotDraw:
+      'Bu cihaz bu videoyu gösteremiyor. Video eksiksiz saklanıyor: başka bir cihazda aç ya da kaydedip başka bir oynatıcı kullan.',
+  },
+};

@@ -64,7 +64,8 @@ async function chooseSound(input: Input): Promise<InputAudioTrack | null> {
   const isKnown = async (track: InputAudioTrack): Promise<boolean> => !!(await track.getCodec());
   const track =
     (await input.getPrimaryAudioTrack({ filter: isKnown })) ?? (await input.getPrimaryAudioTrack());
-  const first = track && (await new EncodedPacketSink(track).getFirstPacket({ metadataOnly: true }));
+  const first =
+    track && (await new EncodedPacketSink(track).getFirstPacket({ metadataOnly: true }));
   return first ? track : null;
 }
 

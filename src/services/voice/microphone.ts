@@ -27,15 +27,3 @@ export interface Microphone {
   /** Frees the microphone. Null when no sound came of it. */
   finish(): Promise<RecordedSound | null>;
 }
-
-/** The person, or the system, did not let the app use the microphone or camera. */
-export class DeviceRefusal extends Error {
-  constructor(
-    readonly reason: 'denied' | 'unavailable',
-    readonly device: 'microphone' | 'camera',
-    options?: ErrorOptions,
-  ) {
-    super(`${device} ${reason}`, options);
-    this.name = 'DeviceRefusal';
-  }
-}
