@@ -1,0 +1,46 @@
+import type { Bytes } from '@/crypto/engine';
+import { type Area, type Size, type Turn, turnedSize } from '@/services/photo/picture';
+
+export interface Painting {
+  area: Area;
+  /** Before the turn. */
+  size: Size;
+  turn: Turn;
+  /** JPEG has no transparency, and would show black. */
+  isOnWhite: boolean;
+}
+
+export function paint(image: CanvasImageSource, painting: Painting): OffscreenCanvas {
+  const { area, size, turn, isOnWhite } = painting;
+  const { width, height } = turnedSize(size, turn);
+  const canvas = new OffscreenCanvas(width, height);
+  // Keeps the canvas in memory, since its pixels go straight to an encoder.
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('No canvas of this size');
+  if (isOnWhite) {
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+  }
+  // Plain interpolation skips pixels once a picture shrinks to under half.
+  context.imageSmoothingQuality = area.width > 2 * size.width ? 'medium' : 'low';
+  context.translate(width / 2, height / 2);
+  context.rotate((turn.degrees * Math.PI) / 180);
+  context.scale(turn.isMirrored ? -1 : 1, 1);
+  context.translate(-size.width / 2, -size.height / 2);
+  context.drawImage(image, area.x, area.y, area.width, area.height, 0, 0, size.width, size.height);
+  return canvas;
+}
+
+export async function encode(
+  canvas: OffscreenCanvas,
+  options: ImageEncodeOptions,
+): Promise<Bytes> {
+  const file = await canvas.convertToBlob(options);
+  // Gives the pixels back now rather than at the next garbage collection.
+  canvas.width = 0;
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+export function wholeArea({ width, height }: Size): Area {
+  return { x: 0, y: 0, width, height };
+}

@@ -1,0 +1,26 @@
+import { expose, transfer } from 'comlink';
+
+import type { Bytes } from '@/crypto/engine';
+import { sourceFromBlob } from '@/services/byteSource';
+import { prepareCover, type PreparedPhoto, preparePhoto } from '@/services/photo/preparePhoto';
+
+import { createRenderer, type HeicConverter } from './renderer.web';
+
+async function sha256(data: Bytes): Promise<Bytes> {
+  return new Uint8Array(await crypto.subtle.digest('SHA-256', data));
+}
+
+async function photo(file: Blob, convertHeic: HeicConverter): Promise<PreparedPhoto> {
+  const renderer = createRenderer(convertHeic);
+  const prepared = await preparePhoto(sourceFromBlob(file), { renderer, sha256 });
+  const buffers = Object.values(prepared.parts).map((part) => part.buffer);
+  return transfer(prepared, buffers);
+}
+
+function cover(file: Blob, convertHeic: HeicConverter): Promise<Bytes> {
+  return prepareCover(sourceFromBlob(file), createRenderer(convertHeic));
+}
+
+const api = { photo, cover };
+export type PhotoWorker = typeof api;
+expose(api);

@@ -1,0 +1,10 @@
+import type { CipherEngine, Bytes } from '@/crypto/engine';
+import type { PreparedPhoto } from '@/services/photo/preparePhoto';
+import type { PickedFile } from '@/services/pickedFile';
+
+/** How many photos to ask for at once to keep this device busy without filling its memory. */
+export const PHOTO_LOOKAHEAD: number;
+
+/** Both reject with a `PhotoFault` when the file is to blame. */
+export function preparePickedPhoto(file: PickedFile, cipher: CipherEngine): Promise<PreparedPhoto>;
+export function preparePickedCover(file: PickedFile): Promise<Bytes>;

@@ -1,0 +1,44 @@
+import { proxy } from 'comlink';
+
+import type { Bytes } from '@/crypto/engine';
+import { PhotoFault } from '@/services/photo/fault';
+import type { Picture } from '@/services/photo/picture';
+import type { PreparedPhoto } from '@/services/photo/preparePhoto';
+import type { PickedFile } from '@/services/pickedFile';
+
+import type { HeicWorker } from './photo/heic.worker';
+import type { PhotoWorker } from './photo/photo.worker';
+import { createWorkerPool } from './photo/workerPool.web';
+
+const WORKERS = Math.min(navigator.hardwareConcurrency, 4);
+/** Each holds a whole picture several times over. */
+const HEIC_WORKERS = Math.ceil(WORKERS / 2);
+
+/** More than there are workers, so that none rests while a finished photo is being encrypted. */
+export const PHOTO_LOOKAHEAD = WORKERS + 2;
+
+const inPhotoWorker = createWorkerPool<PhotoWorker>(
+  WORKERS,
+  () => new Worker(new URL('./photo/photo.worker', window.location.href)),
+);
+const inHeicWorker = createWorkerPool<HeicWorker>(
+  HEIC_WORKERS,
+  () => new Worker(new URL('./photo/heic.worker', window.location.href)),
+);
+
+const convertHeic = proxy((picture: Picture, quality: number) =>
+  inHeicWorker((worker) => worker.convert(picture, quality)),
+);
+
+function blobOf({ blob }: PickedFile): Blob {
+  if (!blob) throw new PhotoFault('cannot_read');
+  return blob;
+}
+
+export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto> {
+  return inPhotoWorker(async (worker) => worker.photo(blobOf(file), convertHeic));
+}
+
+export function preparePickedCover(file: PickedFile): Promise<Bytes> {
+  return inPhotoWorker(async (worker) => worker.cover(blobOf(file), convertHeic));
+}

@@ -1,0 +1,35 @@
+import type { PhotoFormat } from './format';
+
+const REASONS = [
+  'empty',
+  'not_a_photo',
+  'is_a_video',
+  'too_many_bytes',
+  'too_many_pixels',
+  'cut_off',
+  'damaged',
+  'unsupported',
+  'cannot_read',
+] as const;
+
+export type PhotoFaultReason = (typeof REASONS)[number];
+
+/** Something wrong with one file, which says nothing about the others in its batch. */
+export class PhotoFault extends Error {
+  constructor(reason: PhotoFaultReason, options?: ErrorOptions) {
+    super(reason, options);
+    this.name = 'PhotoFault';
+  }
+}
+
+/** Goes by name and message, which are all that is left of an error thrown in a worker. */
+export function photoFaultReason(error: unknown): PhotoFaultReason | undefined {
+  if (!(error instanceof Error) || error.name !== 'PhotoFault') return undefined;
+  return REASONS.find((reason) => reason === error.message);
+}
+
+/** Every device decodes JPEG, PNG and WebP, so a failure there is the file's and not the device's. */
+export function undecodable(format: PhotoFormat, cause: unknown): PhotoFault {
+  const isCommon = ['jpeg', 'png', 'webp', 'gif'].includes(format);
+  return new PhotoFault(isCommon ? 'damaged' : 'unsupported', { cause });
+}

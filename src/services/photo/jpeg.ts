@@ -1,0 +1,110 @@
+import type { Bytes } from '@/crypto/engine';
+
+import { hasLabel, join, labelBytes, readBigEndian } from './binary';
+import { PhotoFault } from './fault';
+import { measureScan } from './jpegScan';
+import { findMarker, isFrame, MARKER, readSegment, type Segment, segmentBytes } from './jpegSegments';
+import type { Outline } from './picture';
+
+const PROFILE_LABEL = 'ICC_PROFILE\0';
+const PROFILE_BYTES_PER_SEGMENT = 65_519;
+/** Both headers say how the colours are coded. After this length JFIF holds a thumbnail. */
+const COLOUR_HEADER_BYTES = 12;
+/** Far above any camera's count, and low enough that no file can make the work grow past its size. */
+const MOST_SEGMENTS = 20_000;
+
+const TABLES: number[] = [
+  MARKER.huffmanTables,
+  MARKER.arithmeticTables,
+  MARKER.quantisationTables,
+  MARKER.restartInterval,
+];
+
+function isProfile({ marker, body }: Segment): boolean {
+  return marker === MARKER.colourProfile && hasLabel(body, 0, PROFILE_LABEL);
+}
+
+/** A list of what stays rather than of what goes, so that a kind of metadata unknown today goes too. */
+function keptBody(segment: Segment): Bytes | null {
+  const { marker, body } = segment;
+  if (TABLES.includes(marker) || isFrame(marker) || marker === MARKER.startOfScan) return body;
+  const colourHeader = body.subarray(0, COLOUR_HEADER_BYTES);
+  if (marker === MARKER.jfif && hasLabel(body, 0, 'JFIF\0')) return join([colourHeader, [0, 0]]);
+  if (marker === MARKER.adobe && hasLabel(body, 0, 'Adobe')) return colourHeader;
+  return isProfile(segment) ? body : null;
+}
+
+function isOnlyScan(frame: Segment, scan: Segment): boolean {
+  const isSequential = frame.marker === MARKER.baselineFrame || frame.marker === MARKER.extendedFrame;
+  return isSequential && scan.body[0] === frame.body[5];
+}
+
+/** The same coded pixels and colour profile, with no other metadata and nothing after the picture. */
+export function cleanJpeg(bytes: Bytes): Outline {
+  const segments: Segment[] = [];
+  const pieces: Bytes[] = [];
+  let frame: Segment | undefined;
+  let hasPixels = false;
+
+  for (let at = findMarker(bytes, 2), count = 0; bytes[at + 1] !== MARKER.endOfImage; count++) {
+    if (count > MOST_SEGMENTS) throw new PhotoFault('damaged');
+    const segment = readSegment(bytes, at);
+    const body = keptBody(segment);
+    if (body) {
+      segments.push(segment);
+      pieces.push(segmentBytes(segment.marker, body));
+    }
+    if (isFrame(segment.marker)) {
+      if (frame) throw new PhotoFault('damaged');
+      frame = segment;
+    }
+    at = findMarker(bytes, segment.end);
+    if (segment.marker !== MARKER.startOfScan) continue;
+
+    if (!frame) throw new PhotoFault('damaged');
+    hasPixels = true;
+    const coded = bytes.subarray(segment.end, at < 0 ? bytes.length : at);
+    if (bytes[at + 1] !== MARKER.endOfImage && isOnlyScan(frame, segment)) {
+      pieces.push(coded.subarray(0, measureScan(segments, segment.body, coded)));
+      break;
+    }
+    pieces.push(coded);
+  }
+  if (!frame || !hasPixels) throw new PhotoFault('damaged');
+
+  return {
+    bytes: join([[0xff, MARKER.startOfImage], ...pieces, [0xff, MARKER.endOfImage]]),
+    width: readBigEndian(frame.body, 3, 2),
+    height: readBigEndian(frame.body, 1, 2),
+    mayBeTransparent: false,
+  };
+}
+
+function profileSegments(profile: Bytes): Bytes[] {
+  const count = Math.ceil(profile.length / PROFILE_BYTES_PER_SEGMENT);
+  return Array.from({ length: count }, (_, index) => {
+    const start = index * PROFILE_BYTES_PER_SEGMENT;
+    const part = profile.subarray(start, start + PROFILE_BYTES_PER_SEGMENT);
+    const body = join([labelBytes(PROFILE_LABEL), [index + 1, count], part]);
+    return segmentBytes(MARKER.colourProfile, body);
+  });
+}
+
+/** Puts segments at the start of a cleaned JPEG, after the JFIF header that must come first. */
+export function withSegments(cleaned: Bytes, segments: Bytes[]): Bytes {
+  const first = readSegment(cleaned, 2);
+  const at = first.marker === MARKER.jfif ? first.end : 2;
+  return join([cleaned.subarray(0, at), ...segments, cleaned.subarray(at)]);
+}
+
+/** Says what an encoder's JPEG really holds, in place of the profile that the encoder assumed. */
+export function withColourProfile(jpeg: Bytes, profile: Bytes): Bytes {
+  const kept = [jpeg.subarray(0, 2)];
+  let at = 2;
+  while (jpeg[at + 1] !== MARKER.startOfScan) {
+    const segment = readSegment(jpeg, at);
+    if (!isProfile(segment)) kept.push(jpeg.subarray(at, segment.end));
+    at = segment.end;
+  }
+  return withSegments(join([...kept, jpeg.subarray(at)]), profileSegments(profile));
+}

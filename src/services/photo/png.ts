@@ -1,0 +1,45 @@
+import type { Bytes } from '@/crypto/engine';
+
+import { hasLabel, readBigEndian, readLabel } from './binary';
+import { PhotoFault } from './fault';
+import type { Outline } from './picture';
+
+const SIGNATURE_BYTES = 8;
+/** A chunk's length, type and checksum. */
+const FRAME_BYTES = 12;
+const ALPHA_CHANNEL = 4;
+
+const PIXELS = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
+const COLOUR = ['iCCP', 'sRGB', 'gAMA', 'cHRM', 'sBIT', 'cICP', 'mDCV', 'cLLI'];
+const ANIMATION = ['acTL', 'fcTL', 'fdAT'];
+const KEPT = new Set([...PIXELS, ...COLOUR, ...ANIMATION]);
+
+/** The same pixels, colours and animation, with no other chunk and nothing after the last. */
+export function cleanPng(bytes: Bytes): Outline {
+  const kept = new Uint8Array(bytes.length);
+  kept.set(bytes.subarray(0, SIGNATURE_BYTES));
+  let keptLength = SIGNATURE_BYTES;
+  const types = new Set<string>();
+
+  for (let at = SIGNATURE_BYTES; !types.has('IEND'); ) {
+    if (at + FRAME_BYTES > bytes.length) throw new PhotoFault('cut_off');
+    const end = at + FRAME_BYTES + readBigEndian(bytes, at, 4);
+    if (end > bytes.length) throw new PhotoFault('cut_off');
+    const type = readLabel(bytes, at + 4, 4);
+    if (!/^[a-z]{4}$/i.test(type)) throw new PhotoFault('damaged');
+    if (KEPT.has(type)) {
+      types.add(type);
+      kept.set(bytes.subarray(at, end), keptLength);
+      keptLength += end - at;
+    }
+    at = end;
+  }
+  if (!hasLabel(bytes, 8, '\0\0\0\rIHDR') || !types.has('IDAT')) throw new PhotoFault('damaged');
+
+  return {
+    bytes: kept.slice(0, keptLength),
+    width: readBigEndian(bytes, 16, 4),
+    height: readBigEndian(bytes, 20, 4),
+    mayBeTransparent: types.has('tRNS') || (readBigEndian(bytes, 25, 1) & ALPHA_CHANNEL) !== 0,
+  };
+}
