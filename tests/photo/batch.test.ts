@@ -1,0 +1,57 @@
+import { expect, test, vi } from 'vitest';
+
+import { runBatch } from '@/services/photo/batch';
+import type { PickedFile } from '@/services/pickedFile';
+import type { PreparedMemory } from '@/services/preparedMemory';
+
+function startBatch(names: string[], deliver = async (_name: string) => {}) {
+  const files = names.map((name) => ({ name, discard: vi.fn() }) as unknown as PickedFile);
+  const preparing = new Map<string, (error?: Error) => void>();
+  const settled: string[] = [];
+  const stopper = new AbortController();
+  const done = runBatch(files, {
+    lookahead: 3,
+    signal: stopper.signal,
+    prepare: ({ name }) =>
+      new Promise((resolve, reject) => {
+        preparing.set(name, (error) => (error ? reject(error) : resolve({} as PreparedMemory)));
+      }),
+    deliver: (_, { name }) => deliver(name),
+    onSettled: ({ name }, failure) => settled.push(failure ? `${name}: ${failure.error}` : name),
+  });
+  const finish = async (name: string, error?: Error) =>
+    (await vi.waitUntil(() => preparing.get(name), { interval: 1, timeout: 60_000 }))(error);
+  return { files, preparing, settled, stopper, done, finish };
+}
+
+test('photos arrive in the order picked, with only a few in memory at once', async () => {
+  const batch = startBatch(['a', 'b', 'c', 'd', 'e']);
+  await batch.finish('c');
+  await batch.finish('b');
+  expect([...batch.preparing.keys()]).toEqual(['a', 'b', 'c']);
+  expect(batch.settled).toEqual([]);
+  for (const name of ['a', 'e', 'd']) await batch.finish(name);
+  await batch.done;
+  expect(batch.settled).toEqual(['a', 'b', 'c', 'd', 'e']);
+});
+
+test('a bad file or a failed save costs only that photo', async () => {
+  const batch = startBatch(['a', 'b', 'c'], async (name) => {
+    if (name === 'b') throw new Error('disk full');
+  });
+  await batch.finish('a', new Error('cut off'));
+  await batch.finish('b');
+  await batch.finish('c');
+  await batch.done;
+  expect(batch.settled).toEqual(['a: Error: cut off', 'b: Error: disk full', 'c']);
+  for (const file of batch.files) expect(file.discard).toHaveBeenCalledOnce();
+});
+
+test('stopping delivers nothing more and leaves no readable copy', async () => {
+  const batch = startBatch(['a', 'b', 'c', 'd', 'e'], async () => batch.stopper.abort());
+  for (const name of ['a', 'b', 'c']) await batch.finish(name);
+  await batch.done;
+  expect(batch.settled).toEqual(['a']);
+  expect(batch.preparing.size).toBe(3);
+  for (const file of batch.files) expect(file.discard).toHaveBeenCalledOnce();
+});

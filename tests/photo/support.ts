@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+
+import { sourceFromBytes } from '@/services/byteSource';
+import { photoFaultReason } from '@/services/photo/fault';
+import { preparePhoto } from '@/services/photo/preparePhoto';
+
+import { nodePhotoTools } from '../support/sharpRenderer';
+
+export const sourceOf = (file: Uint8Array) => sourceFromBytes(new Uint8Array(file));
+
+export const prepare = (file: Uint8Array) => preparePhoto(sourceOf(file), nodePhotoTools);
+
+/** Why a file is refused, 'accepted' if it is not, or the error if it is not a `PhotoFault`. */
+export const verdictOn = (file: Uint8Array) =>
+  prepare(file).then(
+    () => 'accepted',
+    (error: unknown) => photoFaultReason(error) ?? error,
+  );
+
+export const pixelsOf = (file: Uint8Array) =>
+  sharp(file, { animated: true, failOn: 'error' }).raw().toBuffer();
+
+export const textOf = (file: Uint8Array) => Buffer.from(file).toString('latin1');
