@@ -1,4 +1,4 @@
-import type { CipherEngine, Bytes } from '@/crypto/engine';
+import type { Bytes } from '@/crypto/engine';
 import type { PreparedPhoto } from '@/services/photo/preparePhoto';
 import type { PickedFile } from '@/services/pickedFile';
 
@@ -6,5 +6,5 @@ import type { PickedFile } from '@/services/pickedFile';
 export const PHOTO_LOOKAHEAD: number;
 
 /** Both reject with a `PhotoFault` when the file is to blame. */
-export function preparePickedPhoto(file: PickedFile, cipher: CipherEngine): Promise<PreparedPhoto>;
+export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto>;
 export function preparePickedCover(file: PickedFile): Promise<Bytes>;

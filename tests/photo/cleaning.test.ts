@@ -120,7 +120,9 @@ describe('a WebP', () => {
 
   test('keeps its animation', async () => {
     const frames = await Promise.all([1, 2].map((grain) => quarters({ grain }).png().toBuffer()));
-    const file = await sharp(frames, { join: { animated: true } }).webp().toBuffer();
+    const file = await sharp(frames, { join: { animated: true } })
+      .webp()
+      .toBuffer();
     expect((await sharp(await expectCleaned(file)).metadata()).pages).toBe(2);
   });
 });

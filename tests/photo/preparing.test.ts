@@ -83,7 +83,9 @@ describe('refusals name their cause', () => {
     const progressive = await cameraPhoto({ options: { progressive: true } });
     const padded = await cameraPhoto();
     expect(await verdictOn(progressive.subarray(0, -30))).toBe('cut_off');
-    expect(await verdictOn((await cameraPhoto({ format: 'avif' })).subarray(0, -30))).toBe('cut_off');
+    expect(await verdictOn((await cameraPhoto({ format: 'avif' })).subarray(0, -30))).toBe(
+      'cut_off',
+    );
     expect(await verdictOn(padded.fill(0, padded.length - 200))).toBe('cut_off');
   });
 
@@ -120,7 +122,9 @@ describe('a cover', () => {
   test('fits its limit even when the picture is noise', async () => {
     const raw = { width: 1280, height: 1280, channels: 3 } as const;
     const stream = createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16));
-    const noise = await sharp(stream.update(Buffer.alloc(1280 * 1280 * 3)), { raw }).png().toBuffer();
+    const noise = await sharp(stream.update(Buffer.alloc(1280 * 1280 * 3)), { raw })
+      .png()
+      .toBuffer();
     const cover = await prepareCover(sourceOf(noise), nodePhotoTools.renderer);
     expect(cover.length).toBeLessThan(LIMITS.coverBytes);
   });

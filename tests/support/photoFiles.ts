@@ -114,7 +114,10 @@ export function insertAt(file: Buffer, offset: number, ...pieces: Buffer[]) {
 }
 
 /** The start of an MP4, as a motion photo carries after its picture. */
-export const CLIP = Buffer.from(`\0\0\0\x10ftypmp42\0\0\0\0\xff\xd9\xa9xyz${SECRET_PLACE}\xff\xd9`, 'latin1');
+export const CLIP = Buffer.from(
+  `\0\0\0\x10ftypmp42\0\0\0\0\xff\xd9\xa9xyz${SECRET_PLACE}\xff\xd9`,
+  'latin1',
+);
 
 /** A small PNG whose header claims any size. */
 export async function pngClaiming(width: number, height: number) {

@@ -1,40 +1,43 @@
 import type { Catalogue } from '../catalogue';
 
 export const photo: Catalogue['photo'] = {
-  "title": "Füge deine Fotos hinzu",
-  "hint": "Bis zu %{count} auf einmal, in voller Qualität. Der Aufnahmeort wird vorher entfernt.",
-  "dropHint": "Du kannst Fotos auch hierher ziehen oder einfügen.",
-  "dropNow": "Zum Hinzufügen loslassen",
-  "choose": "Fotos auswählen",
-  "chooseMore": "Weitere",
-  "take": "Foto aufnehmen",
-  "camera": "Kamera",
-  "preparing": "Foto %{current} von %{total} wird vorbereitet",
-  "preparingOne": "Dein Foto wird vorbereitet",
-  "stop": "Stopp",
-  "keptFirst": {
-    "one": "Du kannst %{limit} Fotos auf einmal hinzufügen, daher wurde nur das erste übernommen.",
-    "other": "Du kannst %{limit} Fotos auf einmal hinzufügen, daher wurden die ersten %{count} übernommen."
+  title: 'Füge deine Fotos hinzu',
+  hint: 'Bis zu %{count} auf einmal, in voller Qualität. Der Aufnahmeort wird vorher entfernt.',
+  dropHint: 'Du kannst Fotos auch hierher ziehen oder einfügen.',
+  dropNow: 'Zum Hinzufügen loslassen',
+  choose: 'Fotos auswählen',
+  chooseMore: 'Weitere',
+  take: 'Foto aufnehmen',
+  camera: 'Kamera',
+  preparing: 'Foto %{current} von %{total} wird vorbereitet',
+  preparingOne: 'Dein Foto wird vorbereitet',
+  stop: 'Stopp',
+  keptFirst: {
+    one: 'Du kannst %{limit} Fotos auf einmal hinzufügen, daher wurde nur das erste übernommen.',
+    other:
+      'Du kannst %{limit} Fotos auf einmal hinzufügen, daher wurden die ersten %{count} übernommen.',
   },
-  "full": "Mehr als %{limit} Fotos gehen nicht auf einmal. Füge diese hinzu und wähle dann weitere aus.",
-  "skipped": {
-    "one": "%{count} Datei konnte nicht hinzugefügt werden",
-    "other": "%{count} Dateien konnten nicht hinzugefügt werden"
+  full: 'Mehr als %{limit} Fotos gehen nicht auf einmal. Füge diese hinzu und wähle dann weitere aus.',
+  skipped: {
+    one: '%{count} Datei konnte nicht hinzugefügt werden',
+    other: '%{count} Dateien konnten nicht hinzugefügt werden',
   },
-  "dismiss": "Ausblenden",
-  "fileProblem": "%{name}: %{cause}",
-  "pickerFailed": "Deine Fotos ließen sich nicht öffnen. Prüfe, ob auf dem Gerät Platz frei ist, und versuche es erneut.",
-  "cameraFailed": "Die Kamera ließ sich nicht öffnen. Versuche es erneut oder wähle ein Foto aus.",
-  "shutter": "Auslösen",
-  "faults": {
-    "empty": "Die Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.",
-    "not_a_photo": "Das ist kein Foto. Wähle eine JPEG-, HEIC-, PNG- oder WebP-Datei.",
-    "is_a_video": "Das ist ein Video. Füge es unter „Video“ hinzu.",
-    "too_many_bytes": "Die Datei ist zu groß. Ein Foto darf bis zu %{megabytes} MB haben.",
-    "too_many_pixels": "Das Foto ist zu groß. Es darf bis zu %{megapixels} Megapixel haben.",
-    "cut_off": "Die Datei ist unvollständig. Lade sie erneut herunter oder kopiere sie noch einmal.",
-    "damaged": "Die Datei ist beschädigt und lässt sich nicht anzeigen.",
-    "unsupported": "Dieses Gerät kann dieses Bildformat nicht lesen. Speichere das Bild zuerst als JPEG.",
-    "cannot_read": "Die Datei ließ sich nicht lesen. Vielleicht wurde sie verschoben oder gelöscht."
-  }
+  dismiss: 'Ausblenden',
+  fileProblem: '%{name}: %{cause}',
+  pickerFailed:
+    'Deine Fotos ließen sich nicht öffnen. Prüfe, ob auf dem Gerät Platz frei ist, und versuche es erneut.',
+  cameraFailed: 'Die Kamera ließ sich nicht öffnen. Versuche es erneut oder wähle ein Foto aus.',
+  shutter: 'Auslösen',
+  faults: {
+    empty: 'Die Datei ist leer. Falls sie in der Cloud liegt, lade sie zuerst herunter.',
+    not_a_photo: 'Das ist kein Foto. Wähle eine JPEG-, HEIC-, PNG- oder WebP-Datei.',
+    is_a_video: 'Das ist ein Video. Füge es unter „Video“ hinzu.',
+    too_many_bytes: 'Die Datei ist zu groß. Ein Foto darf bis zu %{megabytes} MB haben.',
+    too_many_pixels: 'Das Foto ist zu groß. Es darf bis zu %{megapixels} Megapixel haben.',
+    cut_off: 'Die Datei ist unvollständig. Lade sie erneut herunter oder kopiere sie noch einmal.',
+    damaged: 'Die Datei ist beschädigt und lässt sich nicht anzeigen.',
+    unsupported:
+      'Dieses Gerät kann dieses Bildformat nicht lesen. Speichere das Bild zuerst als JPEG.',
+    cannot_read: 'Die Datei ließ sich nicht lesen. Vielleicht wurde sie verschoben oder gelöscht.',
+  },
 };

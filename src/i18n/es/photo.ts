@@ -1,40 +1,42 @@
 import type { Catalogue } from '../catalogue';
 
 export const photo: Catalogue['photo'] = {
-  "title": "Añade tus fotos",
-  "hint": "Hasta %{count} a la vez, con toda su calidad. Antes se elimina la ubicación.",
-  "dropHint": "También puedes arrastrar o pegar fotos aquí.",
-  "dropNow": "Suelta para añadir",
-  "choose": "Elegir fotos",
-  "chooseMore": "Añadir más",
-  "take": "Hacer una foto",
-  "camera": "Cámara",
-  "preparing": "Preparando la foto %{current} de %{total}",
-  "preparingOne": "Preparando tu foto",
-  "stop": "Detener",
-  "keptFirst": {
-    "one": "Puedes añadir %{limit} fotos a la vez, así que solo se ha conservado la primera.",
-    "other": "Puedes añadir %{limit} fotos a la vez, así que se han conservado las %{count} primeras."
+  title: 'Añade tus fotos',
+  hint: 'Hasta %{count} a la vez, con toda su calidad. Antes se elimina la ubicación.',
+  dropHint: 'También puedes arrastrar o pegar fotos aquí.',
+  dropNow: 'Suelta para añadir',
+  choose: 'Elegir fotos',
+  chooseMore: 'Añadir más',
+  take: 'Hacer una foto',
+  camera: 'Cámara',
+  preparing: 'Preparando la foto %{current} de %{total}',
+  preparingOne: 'Preparando tu foto',
+  stop: 'Detener',
+  keptFirst: {
+    one: 'Puedes añadir %{limit} fotos a la vez, así que solo se ha conservado la primera.',
+    other:
+      'Puedes añadir %{limit} fotos a la vez, así que se han conservado las %{count} primeras.',
   },
-  "full": "Ya tienes %{limit} fotos, el máximo de una vez. Añade estas y luego elige más.",
-  "skipped": {
-    "one": "No se pudo añadir %{count} archivo",
-    "other": "No se pudieron añadir %{count} archivos"
+  full: 'Ya tienes %{limit} fotos, el máximo de una vez. Añade estas y luego elige más.',
+  skipped: {
+    one: 'No se pudo añadir %{count} archivo',
+    other: 'No se pudieron añadir %{count} archivos',
   },
-  "dismiss": "Ocultar",
-  "fileProblem": "%{name}: %{cause}",
-  "pickerFailed": "No se pudieron abrir tus fotos. Comprueba que haya espacio libre en el dispositivo y vuelve a intentarlo.",
-  "cameraFailed": "No se pudo abrir la cámara. Vuelve a intentarlo o elige una foto.",
-  "shutter": "Disparar",
-  "faults": {
-    "empty": "El archivo está vacío. Si está en la nube, descárgalo primero.",
-    "not_a_photo": "Esto no es una foto. Elige un archivo JPEG, HEIC, PNG o WebP.",
-    "is_a_video": "Esto es un vídeo. Añádelo en Vídeo.",
-    "too_many_bytes": "El archivo es demasiado grande. Una foto puede ocupar hasta %{megabytes} MB.",
-    "too_many_pixels": "La foto es demasiado grande. Puede tener hasta %{megapixels} megapíxeles.",
-    "cut_off": "El archivo está incompleto. Descárgalo o cópialo de nuevo.",
-    "damaged": "El archivo está dañado y no se puede mostrar.",
-    "unsupported": "Este dispositivo no puede leer este tipo de imagen. Guárdala primero como JPEG.",
-    "cannot_read": "No se pudo leer el archivo. Puede que se haya movido o eliminado."
-  }
+  dismiss: 'Ocultar',
+  fileProblem: '%{name}: %{cause}',
+  pickerFailed:
+    'No se pudieron abrir tus fotos. Comprueba que haya espacio libre en el dispositivo y vuelve a intentarlo.',
+  cameraFailed: 'No se pudo abrir la cámara. Vuelve a intentarlo o elige una foto.',
+  shutter: 'Disparar',
+  faults: {
+    empty: 'El archivo está vacío. Si está en la nube, descárgalo primero.',
+    not_a_photo: 'Esto no es una foto. Elige un archivo JPEG, HEIC, PNG o WebP.',
+    is_a_video: 'Esto es un vídeo. Añádelo en Vídeo.',
+    too_many_bytes: 'El archivo es demasiado grande. Una foto puede ocupar hasta %{megabytes} MB.',
+    too_many_pixels: 'La foto es demasiado grande. Puede tener hasta %{megapixels} megapíxeles.',
+    cut_off: 'El archivo está incompleto. Descárgalo o cópialo de nuevo.',
+    damaged: 'El archivo está dañado y no se puede mostrar.',
+    unsupported: 'Este dispositivo no puede leer este tipo de imagen. Guárdala primero como JPEG.',
+    cannot_read: 'No se pudo leer el archivo. Puede que se haya movido o eliminado.',
+  },
 };

@@ -1,40 +1,41 @@
 import type { Catalogue } from '../catalogue';
 
 export const photo: Catalogue['photo'] = {
-  "title": "Ajoute tes photos",
-  "hint": "Jusqu’à %{count} à la fois, en pleine qualité. Le lieu de prise de vue est d’abord retiré.",
-  "dropHint": "Tu peux aussi déposer ou coller des photos ici.",
-  "dropNow": "Dépose pour ajouter",
-  "choose": "Choisir des photos",
-  "chooseMore": "En ajouter",
-  "take": "Prendre une photo",
-  "camera": "Appareil photo",
-  "preparing": "Préparation de la photo %{current} sur %{total}",
-  "preparingOne": "Préparation de ta photo",
-  "stop": "Arrêter",
-  "keptFirst": {
-    "one": "Tu peux ajouter %{limit} photos à la fois : seule la première a été gardée.",
-    "other": "Tu peux ajouter %{limit} photos à la fois : les %{count} premières ont été gardées."
+  title: 'Ajoute tes photos',
+  hint: 'Jusqu’à %{count} à la fois, en pleine qualité. Le lieu de prise de vue est d’abord retiré.',
+  dropHint: 'Tu peux aussi déposer ou coller des photos ici.',
+  dropNow: 'Dépose pour ajouter',
+  choose: 'Choisir des photos',
+  chooseMore: 'En ajouter',
+  take: 'Prendre une photo',
+  camera: 'Appareil photo',
+  preparing: 'Préparation de la photo %{current} sur %{total}',
+  preparingOne: 'Préparation de ta photo',
+  stop: 'Arrêter',
+  keptFirst: {
+    one: 'Tu peux ajouter %{limit} photos à la fois : seule la première a été gardée.',
+    other: 'Tu peux ajouter %{limit} photos à la fois : les %{count} premières ont été gardées.',
   },
-  "full": "Tu as %{limit} photos, le maximum en une fois. Ajoute-les, puis choisis-en d’autres.",
-  "skipped": {
-    "one": "%{count} fichier n’a pas pu être ajouté",
-    "other": "%{count} fichiers n’ont pas pu être ajoutés"
+  full: 'Tu as %{limit} photos, le maximum en une fois. Ajoute-les, puis choisis-en d’autres.',
+  skipped: {
+    one: '%{count} fichier n’a pas pu être ajouté',
+    other: '%{count} fichiers n’ont pas pu être ajoutés',
   },
-  "dismiss": "Masquer",
-  "fileProblem": "%{name} : %{cause}",
-  "pickerFailed": "Impossible d’ouvrir tes photos. Vérifie qu’il reste de la place sur l’appareil, puis réessaie.",
-  "cameraFailed": "Impossible d’ouvrir l’appareil photo. Réessaie ou choisis une photo.",
-  "shutter": "Déclencher",
-  "faults": {
-    "empty": "Le fichier est vide. S’il est dans le cloud, télécharge-le d’abord.",
-    "not_a_photo": "Ce n’est pas une photo. Choisis un fichier JPEG, HEIC, PNG ou WebP.",
-    "is_a_video": "C’est une vidéo. Ajoute-la dans l’onglet Vidéo.",
-    "too_many_bytes": "Le fichier est trop lourd. Une photo peut faire jusqu’à %{megabytes} Mo.",
-    "too_many_pixels": "La photo est trop grande. Elle peut faire jusqu’à %{megapixels} mégapixels.",
-    "cut_off": "Le fichier est incomplet. Télécharge-le ou copie-le à nouveau.",
-    "damaged": "Le fichier est endommagé et ne peut pas être affiché.",
-    "unsupported": "Cet appareil ne peut pas lire ce type d’image. Enregistre-la d’abord en JPEG.",
-    "cannot_read": "Impossible de lire le fichier. Il a peut-être été déplacé ou supprimé."
-  }
+  dismiss: 'Masquer',
+  fileProblem: '%{name} : %{cause}',
+  pickerFailed:
+    'Impossible d’ouvrir tes photos. Vérifie qu’il reste de la place sur l’appareil, puis réessaie.',
+  cameraFailed: 'Impossible d’ouvrir l’appareil photo. Réessaie ou choisis une photo.',
+  shutter: 'Déclencher',
+  faults: {
+    empty: 'Le fichier est vide. S’il est dans le cloud, télécharge-le d’abord.',
+    not_a_photo: 'Ce n’est pas une photo. Choisis un fichier JPEG, HEIC, PNG ou WebP.',
+    is_a_video: 'C’est une vidéo. Ajoute-la dans l’onglet Vidéo.',
+    too_many_bytes: 'Le fichier est trop lourd. Une photo peut faire jusqu’à %{megabytes} Mo.',
+    too_many_pixels: 'La photo est trop grande. Elle peut faire jusqu’à %{megapixels} mégapixels.',
+    cut_off: 'Le fichier est incomplet. Télécharge-le ou copie-le à nouveau.',
+    damaged: 'Le fichier est endommagé et ne peut pas être affiché.',
+    unsupported: 'Cet appareil ne peut pas lire ce type d’image. Enregistre-la d’abord en JPEG.',
+    cannot_read: 'Impossible de lire le fichier. Il a peut-être été déplacé ou supprimé.',
+  },
 };

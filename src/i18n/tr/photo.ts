@@ -1,40 +1,40 @@
 import type { Catalogue } from '../catalogue';
 
 export const photo: Catalogue['photo'] = {
-  "title": "Fotoğraflarını ekle",
-  "hint": "Tek seferde en fazla %{count} fotoğraf, tam kalitede. Konum bilgisi önce silinir.",
-  "dropHint": "Fotoğrafları buraya sürükleyebilir veya yapıştırabilirsin.",
-  "dropNow": "Eklemek için bırak",
-  "choose": "Fotoğraf seç",
-  "chooseMore": "Daha ekle",
-  "take": "Fotoğraf çek",
-  "camera": "Kamera",
-  "preparing": "Fotoğraf hazırlanıyor: %{current}/%{total}",
-  "preparingOne": "Fotoğrafın hazırlanıyor",
-  "stop": "Durdur",
-  "keptFirst": {
-    "one": "Tek seferde %{limit} fotoğraf ekleyebilirsin; bu yüzden yalnızca ilki alındı.",
-    "other": "Tek seferde %{limit} fotoğraf ekleyebilirsin; bu yüzden ilk %{count} fotoğraf alındı."
+  title: 'Fotoğraflarını ekle',
+  hint: 'Tek seferde en fazla %{count} fotoğraf, tam kalitede. Konum bilgisi önce silinir.',
+  dropHint: 'Fotoğrafları buraya sürükleyebilir veya yapıştırabilirsin.',
+  dropNow: 'Eklemek için bırak',
+  choose: 'Fotoğraf seç',
+  chooseMore: 'Daha ekle',
+  take: 'Fotoğraf çek',
+  camera: 'Kamera',
+  preparing: 'Fotoğraf hazırlanıyor: %{current}/%{total}',
+  preparingOne: 'Fotoğrafın hazırlanıyor',
+  stop: 'Durdur',
+  keptFirst: {
+    one: 'Tek seferde %{limit} fotoğraf ekleyebilirsin; bu yüzden yalnızca ilki alındı.',
+    other: 'Tek seferde %{limit} fotoğraf ekleyebilirsin; bu yüzden ilk %{count} fotoğraf alındı.',
   },
-  "full": "Tek seferlik sınır olan %{limit} fotoğrafa ulaştın. Bunları ekle, sonra yenilerini seç.",
-  "skipped": {
-    "one": "%{count} dosya eklenemedi",
-    "other": "%{count} dosya eklenemedi"
+  full: 'Tek seferlik sınır olan %{limit} fotoğrafa ulaştın. Bunları ekle, sonra yenilerini seç.',
+  skipped: {
+    one: '%{count} dosya eklenemedi',
+    other: '%{count} dosya eklenemedi',
   },
-  "dismiss": "Kapat",
-  "fileProblem": "%{name}: %{cause}",
-  "pickerFailed": "Fotoğrafların açılamadı. Cihazda boş yer olduğundan emin ol ve yeniden dene.",
-  "cameraFailed": "Kamera açılamadı. Yeniden dene veya bir fotoğraf seç.",
-  "shutter": "Fotoğrafı çek",
-  "faults": {
-    "empty": "Dosya boş. Bulutta duruyorsa önce indir.",
-    "not_a_photo": "Bu bir fotoğraf değil. JPEG, HEIC, PNG veya WebP dosyası seç.",
-    "is_a_video": "Bu bir video. Video sekmesinden ekle.",
-    "too_many_bytes": "Dosya çok büyük. Bir fotoğraf en fazla %{megabytes} MB olabilir.",
-    "too_many_pixels": "Fotoğraf çok büyük. En fazla %{megapixels} megapiksel olabilir.",
-    "cut_off": "Dosya yarım kalmış. Yeniden indir veya kopyala.",
-    "damaged": "Dosya bozuk olduğu için gösterilemiyor.",
-    "unsupported": "Bu cihaz bu resim türünü okuyamıyor. Önce JPEG olarak kaydet.",
-    "cannot_read": "Dosya okunamadı. Taşınmış veya silinmiş olabilir."
-  }
+  dismiss: 'Kapat',
+  fileProblem: '%{name}: %{cause}',
+  pickerFailed: 'Fotoğrafların açılamadı. Cihazda boş yer olduğundan emin ol ve yeniden dene.',
+  cameraFailed: 'Kamera açılamadı. Yeniden dene veya bir fotoğraf seç.',
+  shutter: 'Fotoğrafı çek',
+  faults: {
+    empty: 'Dosya boş. Bulutta duruyorsa önce indir.',
+    not_a_photo: 'Bu bir fotoğraf değil. JPEG, HEIC, PNG veya WebP dosyası seç.',
+    is_a_video: 'Bu bir video. Video sekmesinden ekle.',
+    too_many_bytes: 'Dosya çok büyük. Bir fotoğraf en fazla %{megabytes} MB olabilir.',
+    too_many_pixels: 'Fotoğraf çok büyük. En fazla %{megapixels} megapiksel olabilir.',
+    cut_off: 'Dosya yarım kalmış. Yeniden indir veya kopyala.',
+    damaged: 'Dosya bozuk olduğu için gösterilemiyor.',
+    unsupported: 'Bu cihaz bu resim türünü okuyamıyor. Önce JPEG olarak kaydet.',
+    cannot_read: 'Dosya okunamadı. Taşınmış veya silinmiş olabilir.',
+  },
 };

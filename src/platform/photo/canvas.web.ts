@@ -31,10 +31,7 @@ export function paint(image: CanvasImageSource, painting: Painting): OffscreenCa
   return canvas;
 }
 
-export async function encode(
-  canvas: OffscreenCanvas,
-  options: ImageEncodeOptions,
-): Promise<Bytes> {
+export async function encode(canvas: OffscreenCanvas, options: ImageEncodeOptions): Promise<Bytes> {
   const file = await canvas.convertToBlob(options);
   // Gives the pixels back now rather than at the next garbage collection.
   canvas.width = 0;

@@ -11,9 +11,11 @@ import { NO_TURN, type Picture } from '@/services/photo/picture';
 import { encode, paint, wholeArea } from './canvas.web';
 
 async function convert({ bytes, mayBeTransparent }: Picture, quality: number): Promise<Bytes> {
-  const image = await heicTo({ blob: new Blob([bytes]), type: 'bitmap' }).catch((cause: unknown) => {
-    throw new PhotoFault('damaged', { cause });
-  });
+  const image = await heicTo({ blob: new Blob([bytes]), type: 'bitmap' }).catch(
+    (cause: unknown) => {
+      throw new PhotoFault('damaged', { cause });
+    },
+  );
   const area = wholeArea(image);
   const canvas = paint(image, { area, size: area, turn: NO_TURN, isOnWhite: mayBeTransparent });
   image.close();

@@ -57,7 +57,8 @@ function shrink(picture: Picture, cuts: Cut[]): Promise<Bytes[]> {
   const isScaled = picture.format === 'jpeg' && 'ImageDecoder' in globalThis;
   const size = isScaled ? scaledSize(picture, neededScale(cuts)) : picture;
   return withMemoryFor(size, async () => {
-    const decoding = size.width < picture.width ? decodeScaledJpeg(picture, size) : decodeWhole(picture);
+    const decoding =
+      size.width < picture.width ? decodeScaledJpeg(picture, size) : decodeWhole(picture);
     const decoded = await decoding.catch((cause: unknown) => {
       throw undecodable(picture.format, cause);
     });

@@ -16,7 +16,7 @@ export function readBigEndian(bytes: Bytes, offset: number, length: number): num
 
 export function readLittleEndian(bytes: Bytes, offset: number, length: number): number {
   let value = 0;
-  for (let index = length; index-- > 0; ) value = value * 256 + byteAt(bytes, offset + index);
+  for (let index = length; index-- > 0;) value = value * 256 + byteAt(bytes, offset + index);
   return value;
 }
 

@@ -18,7 +18,7 @@ interface Box {
 /** Stops at the first thing that is no box, since phones append data of their own. */
 function boxesIn(bytes: Bytes): Box[] {
   const boxes: Box[] = [];
-  for (let at = 0; at + 8 <= bytes.length && boxes.length < MOST_BOXES; ) {
+  for (let at = 0; at + 8 <= bytes.length && boxes.length < MOST_BOXES;) {
     const declared = readBigEndian(bytes, at, 4);
     const headerBytes = declared === 1 ? 16 : 8;
     if (at + headerBytes > bytes.length) break;

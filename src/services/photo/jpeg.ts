@@ -3,7 +3,14 @@ import type { Bytes } from '@/crypto/engine';
 import { hasLabel, join, labelBytes, readBigEndian } from './binary';
 import { PhotoFault } from './fault';
 import { measureScan } from './jpegScan';
-import { findMarker, isFrame, MARKER, readSegment, type Segment, segmentBytes } from './jpegSegments';
+import {
+  findMarker,
+  isFrame,
+  MARKER,
+  readSegment,
+  type Segment,
+  segmentBytes,
+} from './jpegSegments';
 import type { Outline } from './picture';
 
 const PROFILE_LABEL = 'ICC_PROFILE\0';
@@ -35,7 +42,8 @@ function keptBody(segment: Segment): Bytes | null {
 }
 
 function isOnlyScan(frame: Segment, scan: Segment): boolean {
-  const isSequential = frame.marker === MARKER.baselineFrame || frame.marker === MARKER.extendedFrame;
+  const isSequential =
+    frame.marker === MARKER.baselineFrame || frame.marker === MARKER.extendedFrame;
   return isSequential && scan.body[0] === frame.body[5];
 }
 

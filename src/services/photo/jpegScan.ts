@@ -64,7 +64,7 @@ class BitReader {
 function huffmanTables(segments: Segment[]): Map<number, HuffmanTable> {
   const tables = new Map<number, HuffmanTable>();
   for (const { body } of segments.filter(({ marker }) => marker === MARKER.huffmanTables)) {
-    for (let at = 0; at < body.length; ) {
+    for (let at = 0; at < body.length;) {
       const symbolsStart = at + 1 + LONGEST_CODE;
       const counts = body.subarray(at + 1, symbolsStart);
       const end = counts.reduce((total, count) => total + count, symbolsStart);

@@ -37,7 +37,11 @@ const OUTLINERS: Record<PhotoFormat, (bytes: Bytes, taggedSize: Size) => Outline
 };
 
 /** Checks a file's structure and size. A JPEG, PNG or WebP comes back without its metadata. */
-export function outlinePhoto(bytes: Bytes, format: PhotoFormat, taggedSize: Size = { width: 0, height: 0 }): Outline {
+export function outlinePhoto(
+  bytes: Bytes,
+  format: PhotoFormat,
+  taggedSize: Size = { width: 0, height: 0 },
+): Outline {
   const outline = OUTLINERS[format](bytes, taggedSize);
   const pixels = outline.width * outline.height;
   if (pixels === 0) throw new PhotoFault('damaged');

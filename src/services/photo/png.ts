@@ -21,7 +21,7 @@ export function cleanPng(bytes: Bytes): Outline {
   let keptLength = SIGNATURE_BYTES;
   const types = new Set<string>();
 
-  for (let at = SIGNATURE_BYTES; !types.has('IEND'); ) {
+  for (let at = SIGNATURE_BYTES; !types.has('IEND');) {
     if (at + FRAME_BYTES > bytes.length) throw new PhotoFault('cut_off');
     const end = at + FRAME_BYTES + readBigEndian(bytes, at, 4);
     if (end > bytes.length) throw new PhotoFault('cut_off');

@@ -51,7 +51,7 @@ export function cleanWebp(bytes: Bytes): Outline {
   let keptLength = HEADER_BYTES;
   let hasPixels = false;
 
-  for (let at = HEADER_BYTES; at + CHUNK_HEADER_BYTES <= Math.min(fileEnd, bytes.length); ) {
+  for (let at = HEADER_BYTES; at + CHUNK_HEADER_BYTES <= Math.min(fileEnd, bytes.length);) {
     const type = readLabel(bytes, at, 4);
     const length = CHUNK_HEADER_BYTES + readLittleEndian(bytes, at + 4, 4);
     const paddedLength = length + (length % 2);

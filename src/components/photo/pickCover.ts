@@ -1,0 +1,10 @@
+import type { Bytes } from '@/crypto/engine';
+import { pickMedia } from '@/platform/mediaPicker';
+import { preparePickedCover } from '@/platform/photoPreparer';
+
+/** Null when the person cancels. Show a rejection with `describePhotoFailure`. */
+export async function pickCover(): Promise<Bytes | null> {
+  const result = await pickMedia({ kind: 'photo', from: 'library', limit: 1 });
+  const file = result.outcome === 'picked' ? result.files[0] : undefined;
+  return file ? preparePickedCover(file).finally(() => file.discard()) : null;
+}
