@@ -1,6 +1,7 @@
 export { Avatar, Faces } from './Avatar';
 export { Backdrop } from './Backdrop';
 export { Button } from './Button';
+export { CenteredScreen } from './CenteredScreen';
 export { Chip, ChoiceChip } from './Chip';
 export { ChoiceGroup, ChoiceRow, Toggle } from './choices';
 export { confirm, ConfirmHost } from './confirm';

@@ -72,4 +72,16 @@ export const common: Catalogue['common'] = {
   megabytes: '%{amount} MB',
   gigabytes: '%{amount} GB',
   listEnd: '%{items} und %{last}',
+  step: 'Schritt %{current} von %{total}',
+  crash: {
+    title: 'Etwas ist schiefgegangen',
+    message:
+      'Deine hinzugefügten Erinnerungen sind sicher, und niemand hat einen Bericht erhalten.',
+  },
+  notFound: {
+    title: 'Hier ist nichts',
+    message:
+      'Dieser Link führt nirgendwohin. Falls es eine Einladung war, prüfe, ob sie vollständig ist.',
+    goHome: 'Zum Start',
+  },
 };

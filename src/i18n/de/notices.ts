@@ -1,3 +1,28 @@
 import type { Catalogue } from '../catalogue';
 
-export const notices: Catalogue['notices'] = {};
+export const notices: Catalogue['notices'] = {
+  title: 'Mitteilungen',
+  permission: {
+    granted: 'An für Öffnungen, neue Termine, Anfragen und Verblassen',
+    undetermined: 'Aus. Tippe, um vom Öffnen einer Kapsel zu erfahren.',
+    denied: 'Nur in der App sichtbar',
+  },
+  open: 'Ansehen',
+  named: {
+    opened: '„%{title}“ hat sich geöffnet',
+    date_moved: '„%{title}“ öffnet sich jetzt am %{date}',
+    join_requested: '%{name} möchte „%{title}“ beitreten',
+    admitted: 'Du bist bei „%{title}“ dabei',
+    fading_soon: {
+      one: '%{count} Erinnerung in „%{title}“ verblasst bald, wenn niemand sie prüft',
+      other: '%{count} Erinnerungen in „%{title}“ verblassen bald, wenn niemand sie prüft',
+    },
+  },
+  unnamed: {
+    opened: 'Eine deiner Kapseln hat sich geöffnet',
+    date_moved: 'Eine deiner Kapseln hat einen neuen Öffnungstag',
+    join_requested: 'Jemand möchte einer deiner Kapseln beitreten',
+    admitted: 'Du wurdest in eine Kapsel aufgenommen',
+    fading_soon: 'Erinnerungen verblassen bald, wenn du sie nicht prüfst',
+  },
+};

@@ -69,4 +69,14 @@ export const common = {
   megabytes: '%{amount} MB',
   gigabytes: '%{amount} GB',
   listEnd: '%{items} and %{last}',
+  step: 'Step %{current} of %{total}',
+  crash: {
+    title: 'Something went wrong',
+    message: 'The memories you added are safe, and no report was sent to anyone.',
+  },
+  notFound: {
+    title: 'Nothing here',
+    message: 'This link leads nowhere. If it was an invitation, check that you have all of it.',
+    goHome: 'Go to Home',
+  },
 };

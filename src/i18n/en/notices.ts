@@ -1,1 +1,26 @@
-export const notices = {};
+export const notices = {
+  title: 'Notifications',
+  permission: {
+    granted: 'On for openings, moved days, requests and fading',
+    undetermined: 'Off. Tap to hear when a capsule opens.',
+    denied: 'Shown only inside the app',
+  },
+  open: 'Take a look',
+  named: {
+    opened: '“%{title}” has opened',
+    date_moved: '“%{title}” now opens on %{date}',
+    join_requested: '%{name} asks to join “%{title}”',
+    admitted: "You're in “%{title}”",
+    fading_soon: {
+      one: '%{count} memory in “%{title}” fades soon unless it is reviewed',
+      other: '%{count} memories in “%{title}” fade soon unless they are reviewed',
+    },
+  },
+  unnamed: {
+    opened: 'One of your capsules has opened',
+    date_moved: 'One of your capsules has a new opening day',
+    join_requested: 'Someone asks to join one of your capsules',
+    admitted: 'You were admitted to a capsule',
+    fading_soon: 'Memories fade soon unless you review them',
+  },
+};

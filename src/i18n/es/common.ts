@@ -72,4 +72,15 @@ export const common: Catalogue['common'] = {
   megabytes: '%{amount} MB',
   gigabytes: '%{amount} GB',
   listEnd: '%{items} y %{last}',
+  step: 'Paso %{current} de %{total}',
+  crash: {
+    title: 'Algo ha salido mal',
+    message: 'Los recuerdos que añadiste están a salvo y no se ha enviado ningún informe.',
+  },
+  notFound: {
+    title: 'Aquí no hay nada',
+    message:
+      'Este enlace no lleva a ninguna parte. Si era una invitación, comprueba que esté completa.',
+    goHome: 'Ir al inicio',
+  },
 };

@@ -1,3 +1,29 @@
 import type { Catalogue } from '../catalogue';
 
-export const notices: Catalogue['notices'] = {};
+export const notices: Catalogue['notices'] = {
+  title: 'Notificaciones',
+  permission: {
+    granted:
+      'Activadas para aperturas, cambios de fecha, solicitudes y recuerdos que se desvanecen',
+    undetermined: 'Desactivadas. Toca para saber cuándo se abre una cápsula.',
+    denied: 'Solo se muestran dentro de la app',
+  },
+  open: 'Ver',
+  named: {
+    opened: '«%{title}» se ha abierto',
+    date_moved: '«%{title}» se abrirá ahora el %{date}',
+    join_requested: '%{name} pide unirse a «%{title}»',
+    admitted: 'Ya estás en «%{title}»',
+    fading_soon: {
+      one: '%{count} recuerdo de «%{title}» se desvanecerá pronto si nadie lo revisa',
+      other: '%{count} recuerdos de «%{title}» se desvanecerán pronto si nadie los revisa',
+    },
+  },
+  unnamed: {
+    opened: 'Se ha abierto una de tus cápsulas',
+    date_moved: 'Una de tus cápsulas tiene nuevo día de apertura',
+    join_requested: 'Alguien pide unirse a una de tus cápsulas',
+    admitted: 'Te han admitido en una cápsula',
+    fading_soon: 'Hay recuerdos que se desvanecerán pronto si no los revisas',
+  },
+};

@@ -1,3 +1,120 @@
 import type { Catalogue } from '../catalogue';
 
-export const account: Catalogue['account'] = {};
+export const account: Catalogue['account'] = {
+  email: 'E-mail',
+  password: 'Mot de passe',
+  passwordHint: 'Au moins %{count} caractères.',
+  name: 'Ton nom',
+  nameHint: 'Les personnes de tes capsules le verront.',
+  language: 'Langue',
+  invitationWaits: 'Ton invitation t’attend. Connecte-toi ou crée un compte pour l’utiliser.',
+  signIn: {
+    title: 'Garde aujourd’hui pour plus tard',
+    intro:
+      'Photos, voix et lettres, scellées pour les personnes de ton choix jusqu’au jour de ton choix.',
+    submit: 'Se connecter',
+    toSignUp: 'Créer un compte',
+    forgot: 'Mot de passe oublié\u00a0?',
+    sessionEnded:
+      'Ta session a pris fin. Reconnecte-toi\u00a0: ce qui n’a pas été envoyé est toujours sur cet appareil.',
+  },
+  signUp: {
+    title: 'Crée ton compte',
+    intro: 'Ni pub ni traqueurs, et nous ne t’envoyons jamais d’e-mail.',
+    submit: 'Créer le compte',
+  },
+  reset: {
+    title: 'Choisis un nouveau mot de passe',
+    intro:
+      'Ta phrase de récupération prouve que c’est toi. Tes autres appareils seront déconnectés.',
+    newPassword: 'Nouveau mot de passe',
+    submit: 'Enregistrer le mot de passe',
+  },
+  server: {
+    title: 'Serveur',
+    address: 'Adresse du serveur',
+    hint: 'C’est le début de tout lien d’invitation de ton groupe.',
+    invalid: 'Saisis une adresse comme https://capsule.example.com.',
+  },
+  phrase: {
+    label: 'Phrase de récupération',
+    hint: 'Les 12 mots dans l’ordre. Peu importent les majuscules et les espaces.',
+    title: 'Ta phrase de récupération',
+    intro:
+      'Ces 12 mots déverrouillent tes souvenirs sur un nouvel appareil. Note-les dans l’ordre et garde-les en lieu sûr.',
+    warning:
+      'Si tu perds cette phrase, tu ne pourras pas ouvrir tes souvenirs sur un nouvel appareil. Personne ne peut la retrouver pour toi.',
+    copy: 'Copier',
+    copied: 'Phrase de récupération copiée',
+    written: 'Je l’ai notée',
+    checkTitle: 'Vérifie trois mots',
+    checkIntro: 'Recopie-les depuis tes notes, pour vérifier qu’elles sont justes.',
+    word: 'Mot %{position}',
+    wrongWord: 'Ce n’est pas le mot %{position}. Vérifie tes notes.',
+    showAgain: 'Revoir les mots',
+    revealIntro: 'Saisis ton mot de passe pour la voir. Assure-toi que personne ne regarde.',
+    reveal: 'Afficher la phrase',
+  },
+  restore: {
+    title: 'Restaure tes souvenirs',
+    intro:
+      'Cet appareil n’a pas encore les clés de %{email}. Ta phrase de récupération les déverrouille.',
+    submit: 'Restaurer',
+    lost: 'Tu l’as perdue\u00a0? Un appareil encore connecté l’affiche dans les Réglages. Sans elle, celui-ci ne peut pas ouvrir tes souvenirs.',
+  },
+  settings: {
+    general: 'Général',
+    privacy: 'Confidentialité',
+    account: 'Compte',
+    nameSaved: 'Nom enregistré',
+    phraseDetail: 'Affichée après ton mot de passe',
+    promise: 'Chiffré sur ton appareil. Ni pub ni traqueurs.',
+  },
+  blocked: {
+    title: 'Personnes bloquées',
+    intro:
+      'Elles ne peuvent pas demander à rejoindre tes capsules. Les débloquer ne les y ramène pas.',
+    empty: 'Personne n’est bloqué',
+    emptyHint: 'Tu peux bloquer quelqu’un depuis la liste des personnes d’une capsule.',
+    unblock: 'Débloquer',
+    unblockPerson: 'Débloquer %{name}',
+    unblocked: 'Tu as débloqué %{name}',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Te déconnecter de cet appareil\u00a0?',
+    message:
+      'Tes clés et tes brouillons en seront effacés. Pour revenir, il te faudra ton mot de passe et ta phrase de récupération.',
+    unsent: {
+      one: '%{count} souvenir n’a pas encore été envoyé. Te déconnecter l’effacera pour de bon.',
+      other:
+        '%{count} souvenirs n’ont pas encore été envoyés. Te déconnecter les effacera pour de bon.',
+    },
+    anyway: 'Effacer et se déconnecter',
+  },
+  deletion: {
+    title: 'Supprimer le compte',
+    intro:
+      'Ton nom, ton adresse et tes clés seront effacés, et tu quitteras toutes les capsules. C’est définitif.',
+    memories: 'Souvenirs partagés',
+    keep: 'Les laisser dans les capsules',
+    keepDetail: 'Ils restent, au nom d’«\u00a0Ancien membre\u00a0».',
+    remove: 'Les retirer',
+    removeDetail: 'Ils sont supprimés de toutes les capsules, même scellées ou ouvertes.',
+    successors: 'Nouveaux responsables',
+    successorFor: 'Qui reprend «\u00a0%{title}\u00a0»\u00a0?',
+    soleMember: {
+      one: 'Il n’y a personne d’autre dans %{titles}\u00a0: la capsule sera supprimée avec tous ses souvenirs.',
+      other:
+        'Il n’y a personne d’autre dans %{titles}\u00a0: les capsules seront supprimées avec tous leurs souvenirs.',
+    },
+    unsent: {
+      one: '%{count} souvenir de cet appareil n’a pas été envoyé et sera effacé.',
+      other: '%{count} souvenirs de cet appareil n’ont pas été envoyés et seront effacés.',
+    },
+    chooseFirst: 'Choisis d’abord ce que deviennent tes souvenirs.',
+    submit: 'Supprimer mon compte',
+    confirmTitle: 'Supprimer ton compte pour de bon\u00a0?',
+    done: 'Ton compte a été supprimé',
+  },
+};

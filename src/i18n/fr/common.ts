@@ -72,4 +72,14 @@ export const common: Catalogue['common'] = {
   megabytes: '%{amount} Mo',
   gigabytes: '%{amount} Go',
   listEnd: '%{items} et %{last}',
+  step: 'Étape %{current} sur %{total}',
+  crash: {
+    title: 'Un problème est survenu',
+    message: 'Les souvenirs que tu as ajoutés sont en sécurité, et aucun rapport n’a été envoyé.',
+  },
+  notFound: {
+    title: 'Il n’y a rien ici',
+    message: 'Ce lien ne mène nulle part. Si c’était une invitation, vérifie qu’elle est complète.',
+    goHome: 'Aller à l’accueil',
+  },
 };

@@ -1,3 +1,29 @@
 import type { Catalogue } from '../catalogue';
 
-export const notices: Catalogue['notices'] = {};
+export const notices: Catalogue['notices'] = {
+  title: 'Notifications',
+  permission: {
+    granted: 'Activées pour les ouvertures, changements de date, demandes et effacements',
+    undetermined: 'Désactivées. Touche pour savoir quand une capsule s’ouvre.',
+    denied: 'Affichées seulement dans l’app',
+  },
+  open: 'Voir',
+  named: {
+    opened: '«\u00a0%{title}\u00a0» s’est ouverte',
+    date_moved: '«\u00a0%{title}\u00a0» s’ouvrira désormais le %{date}',
+    join_requested: '%{name} demande à rejoindre «\u00a0%{title}\u00a0»',
+    admitted: 'Tu fais partie de «\u00a0%{title}\u00a0»',
+    fading_soon: {
+      one: '%{count} souvenir de «\u00a0%{title}\u00a0» s’effacera bientôt s’il n’est pas examiné',
+      other:
+        '%{count} souvenirs de «\u00a0%{title}\u00a0» s’effaceront bientôt s’ils ne sont pas examinés',
+    },
+  },
+  unnamed: {
+    opened: 'Une de tes capsules s’est ouverte',
+    date_moved: 'Une de tes capsules a un nouveau jour d’ouverture',
+    join_requested: 'Quelqu’un demande à rejoindre une de tes capsules',
+    admitted: 'Ta demande pour une capsule a été acceptée',
+    fading_soon: 'Des souvenirs s’effaceront bientôt si tu ne les examines pas',
+  },
+};

@@ -72,4 +72,15 @@ export const common: Catalogue['common'] = {
   megabytes: '%{amount} MB',
   gigabytes: '%{amount} GB',
   listEnd: '%{items} en %{last}',
+  step: 'Stap %{current} van %{total}',
+  crash: {
+    title: 'Er ging iets mis',
+    message: 'Je toegevoegde herinneringen zijn veilig en er is niemand een rapport gestuurd.',
+  },
+  notFound: {
+    title: 'Hier is niets',
+    message:
+      'Deze link leidt nergens heen. Was het een uitnodiging, controleer dan of die compleet is.',
+    goHome: 'Naar start',
+  },
 };

@@ -1,3 +1,28 @@
 import type { Catalogue } from '../catalogue';
 
-export const notices: Catalogue['notices'] = {};
+export const notices: Catalogue['notices'] = {
+  title: 'Meldingen',
+  permission: {
+    granted: 'Aan voor openingen, nieuwe data, verzoeken en vervagen',
+    undetermined: 'Uit. Tik om te horen wanneer een capsule opengaat.',
+    denied: 'Alleen zichtbaar in de app',
+  },
+  open: 'Bekijken',
+  named: {
+    opened: '‘%{title}’ is opengegaan',
+    date_moved: '‘%{title}’ gaat nu open op %{date}',
+    join_requested: '%{name} wil meedoen aan ‘%{title}’',
+    admitted: 'Je doet mee aan ‘%{title}’',
+    fading_soon: {
+      one: '%{count} herinnering in ‘%{title}’ vervaagt binnenkort zonder beoordeling',
+      other: '%{count} herinneringen in ‘%{title}’ vervagen binnenkort zonder beoordeling',
+    },
+  },
+  unnamed: {
+    opened: 'Een van je capsules is opengegaan',
+    date_moved: 'Een van je capsules heeft een nieuwe openingsdag',
+    join_requested: 'Iemand wil meedoen aan een van je capsules',
+    admitted: 'Je bent toegelaten tot een capsule',
+    fading_soon: 'Herinneringen vervagen binnenkort als je ze niet beoordeelt',
+  },
+};

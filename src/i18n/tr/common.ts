@@ -72,4 +72,14 @@ export const common: Catalogue['common'] = {
   megabytes: '%{amount} MB',
   gigabytes: '%{amount} GB',
   listEnd: '%{items} ve %{last}',
+  step: 'Adım %{current} / %{total}',
+  crash: {
+    title: 'Bir şeyler ters gitti',
+    message: 'Eklediğin anılar güvende ve kimseye rapor gönderilmedi.',
+  },
+  notFound: {
+    title: 'Burada bir şey yok',
+    message: 'Bu bağlantı bir yere çıkmıyor. Bir davetse tamamının sende olduğundan emin ol.',
+    goHome: 'Ana sayfaya git',
+  },
 };

@@ -1,3 +1,28 @@
 import type { Catalogue } from '../catalogue';
 
-export const notices: Catalogue['notices'] = {};
+export const notices: Catalogue['notices'] = {
+  title: 'Bildirimler',
+  permission: {
+    granted: 'Açılış, tarih değişikliği, istek ve solma için açık',
+    undetermined: 'Kapalı. Bir kapsül açıldığında haber almak için dokun.',
+    denied: 'Yalnızca uygulama içinde gösterilir',
+  },
+  open: 'Göz at',
+  named: {
+    opened: '“%{title}” açıldı',
+    date_moved: '“%{title}” artık %{date} tarihinde açılıyor',
+    join_requested: '%{name}, “%{title}” kapsülüne katılmak istiyor',
+    admitted: '“%{title}” kapsülüne katıldın',
+    fading_soon: {
+      one: '“%{title}” kapsülündeki %{count} anı incelenmezse yakında solacak',
+      other: '“%{title}” kapsülündeki %{count} anı incelenmezse yakında solacak',
+    },
+  },
+  unnamed: {
+    opened: 'Kapsüllerinden biri açıldı',
+    date_moved: 'Kapsüllerinden birinin açılış günü değişti',
+    join_requested: 'Biri kapsüllerinden birine katılmak istiyor',
+    admitted: 'Bir kapsüle kabul edildin',
+    fading_soon: 'İncelemezsen bazı anılar yakında solacak',
+  },
+};
