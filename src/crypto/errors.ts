@@ -5,3 +5,12 @@ export class DecryptionError extends Error {
     this.name = 'DecryptionError';
   }
 }
+
+/** Runs a step of decryption, turning a library's own errors into ours. */
+export function decrypting<Result>(step: () => Result): Result {
+  try {
+    return step();
+  } catch (cause) {
+    throw new DecryptionError('Cannot decrypt', { cause });
+  }
+}

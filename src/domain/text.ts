@@ -28,7 +28,7 @@ function requiredLine(characters: number): z.ZodString {
     .trim()
     .min(1, problem('required'))
     .max(characters * 32, { error: problem('too_long'), abort: true })
-    .regex(/^[^\u0000-\u001f]*$/, problem('bad_characters')) // eslint-disable-line no-control-regex
+    .regex(/^[^\u0000-\u001f]*$/, problem('bad_characters'))
     .refine((text) => countCharacters(text) <= characters, problem('too_long'));
 }
 
@@ -49,7 +49,7 @@ export const emailField = z
   .string()
   .max(320, { error: problem('too_long'), abort: true })
   .overwrite((text) => foldTypedCase(text.replace(/\s/g, '')))
-  .regex(/^[^@\u0000-\u001f]+@[^@.\u0000-\u001f]+(\.[^@.\u0000-\u001f]+)+$/, problem('bad_email')); // eslint-disable-line no-control-regex
+  .regex(/^[^@\u0000-\u001f]+@[^@.\u0000-\u001f]+(\.[^@.\u0000-\u001f]+)+$/, problem('bad_email'));
 
 export const passwordField = z
   .string()

@@ -29,3 +29,17 @@ export function failureCode(error: unknown): FailureCode {
   if (error instanceof Refusal || error instanceof Problem) return error.code;
   return error instanceof DecryptionError ? 'unreadable' : 'unexpected';
 }
+
+export function isProblem(error: unknown, code: ProblemCode): error is Problem {
+  return error instanceof Problem && error.code === code;
+}
+
+/** For what should be shown as unreadable, rather than fail everything around it. */
+export function unlessUnreadable<Value>(decrypt: () => Value): Value | null {
+  try {
+    return decrypt();
+  } catch (error) {
+    if (error instanceof DecryptionError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,123 @@
+import { AccountService } from './account';
+import type { Adapters } from './adapters';
+import { ApiClient } from './api/apiClient';
+import { LiveEvents } from './api/liveEvents';
+import type { ServerClock } from './api/serverClock';
+import { type Backoff, DEFAULT_BACKOFF } from './backoff';
+import { CapsuleService } from './capsules';
+import { KeyRing } from './keyRing';
+import { Downloader } from './media/downloader';
+import { MediaReader } from './media/mediaReader';
+import { MemoryService } from './memories';
+import { PeopleService } from './people';
+import { Courier } from './queue/courier';
+import { QueueRecords } from './queue/queueRecords';
+import { Staging } from './queue/staging';
+import { UploadQueue } from './queue/uploadQueue';
+import { Session } from './session';
+import { Vault } from './vault';
+
+/** Everything that one device does, with no screen: the app, the demo and the tests all run this. */
+export class Client {
+  readonly session: Session;
+  readonly api: ApiClient;
+  readonly clock: ServerClock;
+  readonly live: LiveEvents;
+  readonly vault: Vault;
+  readonly account: AccountService;
+  readonly capsules: CapsuleService;
+  readonly people: PeopleService;
+  readonly media: MediaReader;
+  readonly memories: MemoryService;
+  readonly staging: Staging;
+  readonly queue: UploadQueue;
+  private starting?: Promise<void>;
+  private stopWatching: (() => void)[] = [];
+
+  constructor(
+    readonly adapters: Adapters,
+    backoff: Backoff = DEFAULT_BACKOFF,
+  ) {
+    const session = (this.session = new Session(adapters));
+    const api = (this.api = new ApiClient(adapters, session, backoff));
+    const vault = (this.vault = new Vault(adapters.files, session));
+    const keyRing = new KeyRing(session, vault);
+    const capsules = (this.capsules = new CapsuleService(api, session, keyRing));
+    const media = (this.media = new MediaReader(adapters, vault, new Downloader(adapters, api)));
+    const staging = (this.staging = new Staging(adapters, vault, media));
+    this.clock = api.clock;
+    this.live = new LiveEvents(api, backoff);
+    this.account = new AccountService(api, session, adapters.cipher);
+    this.people = new PeopleService(api, session, capsules);
+    this.memories = new MemoryService(api, session, capsules, media);
+    this.queue = new UploadQueue({
+      records: new QueueRecords(vault),
+      courier: new Courier(adapters, api, vault),
+      tabs: adapters.tabs,
+      staging,
+      media,
+      capsules,
+      backoff,
+    });
+
+    keyRing.on('accessChanged', (capsuleId) => media.forgetCapsule(capsuleId));
+    session.on('identityChanged', () => this.followIdentity());
+    this.live.on('event', ({ type }) => type === 'ready' && this.queue.resume());
+  }
+
+  private get isReady(): boolean {
+    return this.session.state.status === 'ready';
+  }
+
+  /** Loads the stored session. Safe to call again, and worth it after a locked keychain. */
+  start(): Promise<void> {
+    return (this.starting ??= this.session.load().then(
+      () => this.watchDevice(),
+      (error: unknown) => {
+        this.starting = undefined;
+        throw error;
+      },
+    ));
+  }
+
+  /** For when the app comes back to the front, or the network does. */
+  wake(): void {
+    if (!this.isReady) return;
+    this.live.connect();
+    this.queue.resume();
+  }
+
+  stop(): void {
+    for (const stop of this.stopWatching.splice(0)) stop();
+    this.live.disconnect();
+    this.queue.unload();
+  }
+
+  private watchDevice(): void {
+    const { connectivity, tabs } = this.adapters;
+    this.stopWatching = [
+      connectivity.watch((isOnline) => {
+        this.api.emit('connection', this.api.isOnline);
+        if (isOnline) this.wake();
+      }),
+      tabs.listen((topic) => {
+        if (topic === 'session') this.inBackground(this.session.load());
+        else if (this.isReady) this.inBackground(this.queue.load());
+      }),
+    ];
+  }
+
+  private followIdentity(): void {
+    this.live.disconnect();
+    this.queue.unload();
+    this.media.forgetAll();
+    if (!this.isReady) return;
+    this.live.connect();
+    this.inBackground(this.queue.load().then(() => this.staging.sweep()));
+  }
+
+  /** A sign-out may cut such work short, and the next sign-in does it again. */
+  private inBackground(work: Promise<void>): void {
+    work.catch((error: unknown) => this.isReady && console.warn(error));
+  }
+}

@@ -1,0 +1,146 @@
+import { z } from 'zod';
+
+import { ByteReader } from '@/crypto/byteReader';
+import { randomKey } from '@/crypto/context';
+import { fromBase64, toBase64 } from '@/crypto/encoding';
+import { newId } from '@/crypto/ids';
+import { encryptStream, type StreamSecret } from '@/crypto/stream';
+import { type DeclaredMedia, declaredMedia } from '@/domain/api/media';
+import { memoryContent } from '@/domain/details';
+import { LIMITS } from '@/domain/limits';
+import { base64Key, id, MEDIA_PARTS } from '@/domain/model';
+
+import type { Adapters, ByteSource } from '../adapters';
+import type { MediaReader } from '../media/mediaReader';
+import { QUEUE_FOLDER, STAGED_FOLDER, stagedFolder, stagedSegment } from '../media/paths';
+import type { PreparedMemory } from '../preparedMemory';
+import type { Vault } from '../vault';
+
+const manifest = z.object({
+  memoryId: id,
+  content: memoryContent,
+  takenDay: z.iso.date().nullable(),
+  fileName: z.string().nullable(),
+  stagedAt: z.number(),
+  key: base64Key,
+  media: z.array(declaredMedia),
+});
+export type Manifest = z.infer<typeof manifest>;
+
+/** A memory that is encrypted on this device and has not been sent to a capsule yet. */
+export type StagedMemory = Omit<Manifest, 'key' | 'media'>;
+
+const manifestName = (memoryId: string): string => `${stagedFolder(memoryId)}/manifest`;
+const lockName = (memoryId: string): string => `staging/${memoryId}`;
+
+/**
+ * Encrypts media as soon as it is picked, into the very bytes that will be uploaded. So a draft
+ * survives the app being killed, and adding it later only writes a small record.
+ */
+export class Staging {
+  private lastStagedAt = 0;
+
+  constructor(
+    private readonly adapters: Adapters,
+    private readonly vault: Vault,
+    private readonly media: MediaReader,
+  ) {}
+
+  async stage(prepared: PreparedMemory, fileName?: string): Promise<StagedMemory> {
+    const [memoryId, memoryKey] = [newId(), randomKey()];
+    // Strictly rising, so that a batch comes back in the order in which it was handed in.
+    this.lastStagedAt = Math.max(Date.now(), this.lastStagedAt + 1);
+    const staged: StagedMemory = {
+      memoryId,
+      content: memoryContent.parse(prepared.content),
+      takenDay: prepared.takenDay,
+      fileName: fileName ?? null,
+      stagedAt: this.lastStagedAt,
+    };
+    const durationMs = 'durationMs' in staged.content ? staged.content.durationMs : null;
+
+    await this.adapters.tabs.runIfFree(lockName(memoryId), async () => {
+      const writes = MEDIA_PARTS.flatMap((part) => {
+        const source = prepared.parts[part];
+        const duration = part === 'full' ? durationMs : null;
+        return source ? this.writePart({ memoryKey, memoryId, part }, source, duration) : [];
+      });
+      try {
+        const whole = { ...staged, key: toBase64(memoryKey), media: await Promise.all(writes) };
+        await this.vault.write(manifestName(memoryId), manifest.parse(whole));
+        this.register(whole);
+      } catch (error) {
+        await Promise.allSettled(writes);
+        await this.discard(memoryId);
+        throw error;
+      }
+    });
+    return staged;
+  }
+
+  /** What has been staged but not queued, oldest first. */
+  async list(): Promise<StagedMemory[]> {
+    const manifests = await Promise.all(
+      (await this.unqueuedIds()).map((memoryId) => this.manifestOf(memoryId).catch(() => null)),
+    );
+    const whole = manifests.filter((entry) => entry !== null);
+    for (const entry of whole) this.register(entry);
+    whole.sort((a, b) => a.stagedAt - b.stagedAt);
+    return whole.map(({ key: _key, media: _media, ...staged }) => staged);
+  }
+
+  manifestOf(memoryId: string): Promise<Manifest | null> {
+    return this.vault.read(manifestName(memoryId), manifest);
+  }
+
+  /** Removes a draft item. One that has been queued meanwhile, say by another tab, is left alone. */
+  async discard(memoryId: string): Promise<void> {
+    if (!(await this.vault.list(QUEUE_FOLDER)).includes(memoryId)) await this.remove(memoryId);
+  }
+
+  /** The manifest goes first, so that a crash cannot leave one without its media. */
+  async remove(memoryId: string): Promise<void> {
+    await this.vault.remove(manifestName(memoryId));
+    await this.vault.remove(stagedFolder(memoryId));
+  }
+
+  /** Removes what a crash left half written. */
+  async sweep(): Promise<void> {
+    for (const memoryId of await this.unqueuedIds()) {
+      await this.adapters.tabs.runIfFree(lockName(memoryId), async () => {
+        const isWhole = await this.adapters.files.read(this.vault.pathOf(manifestName(memoryId)));
+        if (!isWhole) await this.discard(memoryId);
+      });
+    }
+  }
+
+  private register({ memoryId, key, media }: Manifest): void {
+    this.media.register(memoryId, { key: fromBase64(key), media, capsuleId: null, isStaged: true });
+  }
+
+  private async unqueuedIds(): Promise<string[]> {
+    const staged = await this.vault.list(STAGED_FOLDER);
+    const queued = new Set(await this.vault.list(QUEUE_FOLDER));
+    return staged.filter((memoryId) => !queued.has(memoryId));
+  }
+
+  private async writePart(
+    secret: StreamSecret,
+    source: ByteSource,
+    durationMs: number | null,
+  ): Promise<DeclaredMedia> {
+    const { cipher, files } = this.adapters;
+    const { memoryId, part } = secret;
+    const ciphertext = new ByteReader(encryptStream(cipher, secret, source));
+    const segmentHashes: string[] = [];
+    let bytes = 0;
+    while (!(await ciphertext.isAtEnd())) {
+      const segment = await ciphertext.take(LIMITS.segmentBytes);
+      const path = this.vault.pathOf(stagedSegment(memoryId, part, segmentHashes.length));
+      const [hash] = await Promise.all([cipher.sha256(segment), files.write(path, segment)]);
+      segmentHashes.push(toBase64(hash));
+      bytes += segment.length;
+    }
+    return { id: newId(), part, bytes, segmentHashes, durationMs };
+  }
+}
