@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { OperatorError } from '../operatorError';
 import type { Sql } from '../tables';
 import { initialTables } from './001-initial-tables';
 import { bookkeepingTriggers } from './002-bookkeeping-triggers';
@@ -10,15 +11,6 @@ const MIGRATION_LOCK = 7_142_001;
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export class NewerDataError extends Error {
-  constructor(found: number) {
-    super(
-      `This data was written by a newer version (schema ${found}; this one knows ${SCHEMA_VERSION}). Update the server.`,
-    );
-    this.name = 'NewerDataError';
-  }
-}
-
 /** All or nothing, and one process at a time. */
 export async function migrate(database: { sql: Sql }): Promise<void> {
   await database.sql.transaction().execute(async (db) => {
@@ -26,7 +18,11 @@ export async function migrate(database: { sql: Sql }): Promise<void> {
     await sql`create table if not exists schema_migrations (version int primary key)`.execute(db);
     const applied = await db.selectFrom('schema_migrations').select('version').execute();
     const current = Math.max(0, ...applied.map(({ version }) => version));
-    if (current > SCHEMA_VERSION) throw new NewerDataError(current);
+    if (current > SCHEMA_VERSION) {
+      throw new OperatorError(
+        `This data was written by a newer version (schema ${current}; this one knows ${SCHEMA_VERSION}). Update the server.`,
+      );
+    }
 
     for (const [offset, statements] of MIGRATIONS.slice(current).entries()) {
       for (const statement of statements) await sql.raw(statement).execute(db);

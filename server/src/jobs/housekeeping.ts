@@ -1,0 +1,88 @@
+import { sql } from 'kysely';
+
+import { DAY } from '@/domain/time';
+
+import { changeCapsules } from '../capsules/locking';
+import type { Context } from '../context';
+import { forEachCapsule } from './openings';
+
+/** The device still holds the memory, and drafts it again when it comes back. */
+export const DRAFT_LIFETIME_MS = 7 * DAY;
+/** Time to notice a database that was restored from the wrong backup. */
+export const ORPHAN_GRACE_MS = 7 * DAY;
+const BATCH = 500;
+
+export async function clearAbandonedDrafts(context: Context): Promise<void> {
+  const isAbandoned = sql<boolean>`(
+    phase = 'draft' and submitted_at <= ${new Date(context.clock.now() - DRAFT_LIFETIME_MS)}
+  )`;
+  const capsules = await context.db
+    .selectFrom('memories')
+    .select('capsule_id as id')
+    .distinct()
+    .where(isAbandoned)
+    .execute();
+  await forEachCapsule(capsules, (id) =>
+    changeCapsules(
+      context,
+      async () => [id],
+      async (_changes, db) => {
+        await db.deleteFrom('memories').where('capsule_id', '=', id).where(isAbandoned).execute();
+      },
+    ),
+  );
+}
+
+export async function clearOldAttempts({ db, clock }: Context): Promise<void> {
+  await db.deleteFrom('attempts').where('resets_at', '<=', new Date(clock.now())).execute();
+}
+
+/** The row goes only after its object, so a crash in between repeats the removal. */
+export async function removeQueuedObjects(
+  { db, objects, clock }: Context,
+  stopping: AbortSignal,
+): Promise<void> {
+  while (!stopping.aborted) {
+    const due = await db
+      .selectFrom('object_removals as queued')
+      .select([
+        'object_key',
+        sql<boolean>`exists (select from segments where object_key = queued.object_key)`.as(
+          'in_use',
+        ),
+      ])
+      .where(sql<boolean>`(not_before is null or not_before <= ${new Date(clock.now())})`)
+      .limit(BATCH)
+      .execute();
+    if (due.length === 0) return;
+    await objects.remove(due.filter((row) => !row.in_use).map((row) => row.object_key));
+    const keys = due.map((row) => row.object_key);
+    await db.deleteFrom('object_removals').where('object_key', 'in', keys).execute();
+  }
+}
+
+/** An upload that lands after its draft has gone leaves an object that no row names. */
+export async function findOrphanedObjects(
+  { db, objects, clock }: Context,
+  stopping: AbortSignal,
+): Promise<void> {
+  // An empty database beside a full store is a wrong setting, not a store full of orphans.
+  if (!(await db.selectFrom('capsules').select('id').limit(1).executeTakeFirst())) return;
+
+  async function queueUnknown(keys: string[]): Promise<void> {
+    await sql`
+      insert into object_removals
+      select key, ${new Date(clock.now() + ORPHAN_GRACE_MS)}::timestamptz
+      from unnest(${keys}::text[]) as key
+      where not exists (select from segments where object_key = key)
+      on conflict do nothing
+    `.execute(db);
+  }
+
+  const keys: string[] = [];
+  for await (const { key } of objects.list()) {
+    if (stopping.aborted) return;
+    if (keys.push(key) === BATCH) await queueUnknown(keys.splice(0));
+  }
+  await queueUnknown(keys);
+}

@@ -1,0 +1,67 @@
+import { setTimeout as wait } from 'node:timers/promises';
+
+import type { FastifyBaseLogger } from 'fastify';
+
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+
+import type { Context } from '../context';
+import {
+  clearAbandonedDrafts,
+  clearOldAttempts,
+  findOrphanedObjects,
+  removeQueuedObjects,
+} from './housekeeping';
+import { fadeAndOpen } from './openings';
+import { remindOwners } from './reminders';
+
+type Job = (context: Context, stopping: AbortSignal) => Promise<void>;
+
+/** Each can be repeated, and run by several processes at once. */
+const SCHEDULE: [Job, everyMs: number][] = [
+  [fadeAndOpen, SECOND / 4],
+  [remindOwners, MINUTE],
+  [clearAbandonedDrafts, HOUR],
+  [clearOldAttempts, HOUR],
+  [findOrphanedObjects, DAY],
+  [removeQueuedObjects, 5 * SECOND],
+];
+const RETRY_AFTER_MS = 2 * SECOND;
+
+export interface Jobs {
+  start(): void;
+  /** Runs every job once, and fails if one does. */
+  runAll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createJobs(context: Context, log: FastifyBaseLogger): Jobs {
+  const stopper = new AbortController();
+  const { signal } = stopper;
+  let loops: Promise<void>[] = [];
+
+  async function repeat(job: Job, everyMs: number): Promise<void> {
+    while (!signal.aborted) {
+      const pauseMs = await job(context, signal).then(
+        () => everyMs,
+        (error: unknown) => {
+          log.error({ err: error }, `${job.name} failed`);
+          return Math.max(everyMs / 100, RETRY_AFTER_MS);
+        },
+      );
+      await wait(pauseMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  return {
+    start() {
+      loops = SCHEDULE.map(([job, everyMs]) => repeat(job, everyMs));
+    },
+    async runAll() {
+      for (const [job] of SCHEDULE) await job(context, signal);
+    },
+    async stop() {
+      stopper.abort();
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { MediaObject } from '@/domain/api/media';
+import type { Memory, memoryFilter } from '@/domain/api/memories';
+import type { Page } from '@/domain/api/route';
+import { id, instant, type Person } from '@/domain/model';
+import { refuseIf } from '@/domain/refusals';
+import type { Standing } from '@/domain/rules/capsule';
+import { whyNotSeeContent } from '@/domain/rules/visibility';
+
+import { type PageRequest, readCursor, toPage } from '../http/paging';
+import { isAmong, personAt } from '../queries';
+import type { Row, Sql } from '../tables';
+import { IS_COMMITTED, isInScope } from './visibility';
+
+export interface Reader {
+  capsuleId: string;
+  userId: string;
+  standing: Standing;
+}
+
+interface MemoryRow extends Row<'memories'> {
+  author: Person;
+  decider: Person | null;
+  media: MediaObject[] | null;
+}
+
+const ORDERS = {
+  newest: { times: ['created_at'], direction: 'desc', beyond: '<' },
+  fading: { times: ['fade_at', 'created_at'], direction: 'asc', beyond: '>' },
+} as const;
+
+// PostgreSQL has no year 0.
+const cursorTime = instant.refine((text) => !text.startsWith('0000'));
+
+function visibleMemories(db: Sql, { capsuleId, userId, standing }: Reader) {
+  refuseIf(whyNotSeeContent(standing));
+  return db
+    .selectFrom('memories')
+    .selectAll()
+    .select([
+      personAt('memories.author_id').as('author'),
+      (standing.role === 'owner' ? personAt('memories.decided_by') : sql`null`).as('decider'),
+      sql`(
+        select json_agg(json_build_object('id', id, 'part', part, 'bytes', bytes))
+        from media where memory_id = memories.id
+      )`.as('media'),
+    ])
+    .where('capsule_id', '=', capsuleId)
+    .where(IS_COMMITTED)
+    .where(isInScope(standing, userId))
+    .$castTo<MemoryRow>();
+}
+
+function present(row: MemoryRow): Memory {
+  return {
+    id: row.id,
+    capsuleId: row.capsule_id,
+    author: row.author,
+    kind: row.kind,
+    isSurprise: row.is_surprise,
+    review: row.review,
+    hasFaded: row.has_faded,
+    decidedBy: row.decider,
+    revision: row.revision,
+    fadeAt: row.fade_at.toISOString(),
+    createdAt: row.created_at.toISOString(),
+    encMeta: row.enc_meta,
+    keyWrap: row.key_wrap,
+    surpriseKeyWrap: row.surprise_key_wrap,
+    media: row.media ?? [],
+  };
+}
+
+export async function readMemories(db: Sql, reader: Reader, ids: string[]): Promise<Memory[]> {
+  return (await visibleMemories(db, reader).where(isAmong('id', ids)).execute()).map(present);
+}
+
+export async function listMemories(
+  db: Sql,
+  reader: Reader,
+  { review, authorId, kind, order, cursor, limit }: z.output<typeof memoryFilter> & PageRequest,
+): Promise<Page<Memory>> {
+  const { times, direction, beyond } = ORDERS[order];
+  const columns = [...times, 'id'] as const;
+  let query = visibleMemories(db, reader).limit(limit + 1);
+  for (const column of columns) query = query.orderBy(column, direction);
+  if (review) query = query.where('review', '=', review);
+  if (authorId) query = query.where('author_id', '=', authorId);
+  if (kind) query = query.where('kind', '=', kind);
+  if (cursor) {
+    const shape = z.tuple([z.array(cursorTime).length(times.length), id]);
+    const position = sql.join(readCursor(cursor, shape).flat());
+    const key = sql.join(columns.map((column) => sql.ref(column)));
+    query = query.where(sql`(${key})`, beyond, sql`(${position})`);
+  }
+  const positionOf = (row: MemoryRow): unknown => [times.map((column) => row[column]), row.id];
+  return toPage(await query.execute(), limit, positionOf, present);
+}

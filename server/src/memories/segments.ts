@@ -1,0 +1,35 @@
+import pLimit from 'p-limit';
+
+import type { UploadTarget } from '@/domain/api/media';
+
+import type { ObjectStore } from '../storage/objectStore';
+import type { Row, Sql } from '../tables';
+
+export type Segment = Row<'segments'>;
+
+const CHECKS_AT_ONCE = 8;
+
+export function segmentsOf(db: Sql, memoryId: string): Promise<Segment[]> {
+  return db
+    .selectFrom('segments')
+    .innerJoin('media', 'media.id', 'media_id')
+    .selectAll('segments')
+    .where('memory_id', '=', memoryId)
+    .orderBy('media.bytes')
+    .orderBy('position')
+    .execute();
+}
+
+/** Asks the store, so it must never run under a capsule's lock. */
+export async function missingFrom(objects: ObjectStore, segments: Segment[]): Promise<Segment[]> {
+  const sizes = await pLimit(CHECKS_AT_ONCE).map(segments, (one) => objects.size(one.object_key));
+  return segments.filter(({ bytes }, index) => sizes[index] !== bytes);
+}
+
+export async function uploadTargetOf(
+  objects: ObjectStore,
+  segment: Segment,
+): Promise<UploadTarget> {
+  const link = await objects.uploadUrl(segment.object_key, segment);
+  return { mediaId: segment.media_id, segment: segment.position, ...link };
+}

@@ -1,0 +1,36 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Standing } from '@/domain/rules/capsule';
+import { type MemoryFacts, memoryScope } from '@/domain/rules/visibility';
+
+import type { Row } from '../tables';
+
+// Literals, not parameters, so that the planner can use the partial indexes.
+export const IS_COMMITTED = sql<boolean>`memories.phase = 'committed'`;
+export const IS_PENDING = sql<boolean>`(${IS_COMMITTED} and memories.review = 'pending')`;
+
+export const TRAITS = ['id', 'author_id', 'is_surprise', 'review'] as const;
+export type MemoryTraits = Pick<Row<'memories'>, 'author_id' | 'is_surprise' | 'review'>;
+
+export function factsFor(userId: string, memory: MemoryTraits): MemoryFacts {
+  return {
+    isOwn: memory.author_id === userId,
+    isSurprise: memory.is_surprise,
+    review: memory.review,
+  };
+}
+
+/** `isAccountedTo` as a condition on `memories`. Deleted ones pass it until the capsule opens. */
+export function isInScope(standing: Standing, userId: string): RawBuilder<boolean> {
+  const scope = memoryScope(standing);
+  const own = sql`memories.author_id = ${userId}`;
+  const sorts = [
+    scope.own && own,
+    scope.othersOrdinary && sql`(not ${own} and not memories.is_surprise)`,
+    scope.othersSurprises && sql`(not ${own} and memories.is_surprise)`,
+  ].filter((sort) => sort !== false);
+  const anySort = sorts.length > 0 ? sql.join(sorts, sql` or `) : sql`false`;
+  return scope.approvedOnly
+    ? sql`((${anySort}) and ${IS_COMMITTED} and memories.review = 'approved')`
+    : sql`(${anySort})`;
+}

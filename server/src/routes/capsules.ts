@@ -1,0 +1,160 @@
+import { generateKeyPairSync } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import type { capsuleRoutes } from '@/domain/api/capsules';
+import { Refusal, refuseIf } from '@/domain/refusals';
+import { whyNotMoveOpening, whyNotOpenAt, whyNotOwner, whyNotSeal } from '@/domain/rules/capsule';
+import { DAY } from '@/domain/time';
+
+import { holdAccount } from '../accounts/sessions';
+import { listActivity } from '../capsules/activityView';
+import { CapsuleChange } from '../capsules/capsuleChange';
+import { listCapsules, readCapsule } from '../capsules/capsuleView';
+import { leave } from '../capsules/departures';
+import { changeCapsule, readStanding } from '../capsules/locking';
+import { moveOpening } from '../capsules/opening';
+import type { Handlers } from '../http/endpoints';
+import { found } from '../queries';
+
+/** Further ahead than this is a slip, not a plan. */
+const FURTHEST_OPENING_MS = 200 * 365 * DAY;
+
+function checkOpening(opensAt: Date, now: Date): void {
+  refuseIf(whyNotOpenAt(+opensAt, +now));
+  if (+opensAt - +now > FURTHEST_OPENING_MS) throw new Refusal('invalid_request');
+}
+
+function newTimeLock(): { time_lock_public_key: string; time_lock_private_key: string } {
+  const { publicKey, privateKey } = generateKeyPairSync('x25519', {
+    publicKeyEncoding: { type: 'spki', format: 'der' },
+    privateKeyEncoding: { type: 'pkcs8', format: 'der' },
+  });
+  // Both encodings end in the 32 raw bytes.
+  const raw = (der: Buffer): string => der.subarray(-32).toString('base64');
+  return { time_lock_public_key: raw(publicKey), time_lock_private_key: raw(privateKey) };
+}
+
+async function replaceCover(
+  { db, capsule }: CapsuleChange,
+  cover: { id: string; ciphertext: string } | null,
+): Promise<void> {
+  await db.deleteFrom('covers').where('capsule_id', '=', capsule.id).execute();
+  if (!cover) return;
+  await db
+    .insertInto('covers')
+    .values({ ...cover, capsule_id: capsule.id })
+    .execute();
+}
+
+export const capsuleHandlers: Handlers<typeof capsuleRoutes> = {
+  async createCapsule(context, { userId, body }) {
+    await context.db.transaction().execute(async (db) => {
+      const creator = await holdAccount(db, userId);
+      if (!creator.public_key) throw new Refusal('keys_missing');
+      const earlier = await db
+        .selectFrom('capsules')
+        .select('created_by')
+        .where('id', '=', body.id)
+        .executeTakeFirst();
+      if (earlier?.created_by === userId) return;
+      if (earlier) throw new Refusal('id_taken');
+
+      const now = new Date(context.clock.now());
+      const opensAt = new Date(body.opensAt);
+      checkOpening(opensAt, now);
+      const capsule = await db
+        .insertInto('capsules')
+        .values({
+          id: body.id,
+          enc_title: body.encTitle,
+          opens_at: opensAt,
+          state: 'collecting',
+          created_by: userId,
+          created_at: now,
+          ...newTimeLock(),
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      const members = await db
+        .insertInto('memberships')
+        .values({
+          capsule_id: capsule.id,
+          user_id: userId,
+          role: 'owner',
+          status: 'active',
+          requested_at: now,
+          joined_at: now,
+          enc_join_key: body.encJoinKey,
+          member_grant: body.grants.member,
+          capsule_grant: body.grants.capsule,
+        })
+        .returning(['id', 'user_id as userId', 'role'])
+        .execute();
+      const change = new CapsuleChange(db, capsule, members, now, context.noticeGateway);
+      if (body.cover) await replaceCover(change, body.cover);
+      await change.record([{ type: 'created', actor_id: userId, opens_at: opensAt }]);
+      change.tellCapsuleChanged();
+      await change.sendEvents();
+    });
+    return readCapsule(context, userId, body.id);
+  },
+
+  listCapsules: (context, { userId, query }) => listCapsules(context, userId, query),
+
+  getCapsule: (context, { userId, params }) => readCapsule(context, userId, params.id),
+
+  async updateCapsule(context, { userId, params, body }) {
+    await changeCapsule(context, params.id, async (change) => {
+      const standing = change.standingOf(userId);
+      refuseIf(whyNotOwner(standing));
+      const opensAt = new Date(body.opensAt ?? change.capsule.opens_at);
+      if (+opensAt !== +change.capsule.opens_at) {
+        refuseIf(whyNotMoveOpening(standing));
+        checkOpening(opensAt, change.now);
+        await moveOpening(change, opensAt, userId);
+      }
+      if (body.encTitle) await change.updateCapsule({ enc_title: body.encTitle });
+      if (body.cover !== undefined) await replaceCover(change, body.cover);
+      change.tellCapsuleChanged();
+    });
+    return readCapsule(context, userId, params.id);
+  },
+
+  async getCover(context, { userId, params }) {
+    await readStanding(context, params.id, userId);
+    const cover = context.db
+      .selectFrom('covers')
+      .select(['id', 'ciphertext'])
+      .where('capsule_id', '=', params.id);
+    return found(await cover.executeTakeFirst());
+  },
+
+  async sealCapsule(context, { userId, params }) {
+    await changeCapsule(context, params.id, async (change) => {
+      const standing = change.standingOf(userId);
+      const { pending } = await change.db
+        .selectFrom('memory_tallies')
+        .select(sql<number>`coalesce(sum(count), 0)`.as('pending'))
+        .where('capsule_id', '=', params.id)
+        .where('review', '=', 'pending')
+        .executeTakeFirstOrThrow();
+      refuseIf(whyNotSeal(standing, pending));
+      await change.updateCapsule({ state: 'sealed', sealed_at: change.now, next_fade_at: null });
+      await change.record([{ type: 'sealed', actor_id: userId }]);
+      change.tellCapsuleChanged();
+    });
+    return readCapsule(context, userId, params.id);
+  },
+
+  async leaveCapsule(context, { userId, params, body: { successorMembershipId } }) {
+    const successors = successorMembershipId ? [successorMembershipId] : [];
+    await changeCapsule(context, params.id, (change) => leave(change, userId, successors));
+    return {};
+  },
+
+  async listActivity(context, { userId, params, query }) {
+    const standing = await readStanding(context, params.id, userId);
+    return listActivity(context.db, { capsuleId: params.id, userId, standing }, query);
+  },
+};

@@ -1,0 +1,97 @@
+import type { Memory, memoryRoutes } from '@/domain/api/memories';
+import { Refusal, refuseIf } from '@/domain/refusals';
+import { whyNotDelete, whyNotEdit } from '@/domain/rules/memory';
+import { isAccountedTo } from '@/domain/rules/visibility';
+
+import type { CapsuleChange } from '../capsules/capsuleChange';
+import { changeCapsule, changeCapsuleOf, readStanding } from '../capsules/locking';
+import type { Handlers } from '../http/endpoints';
+import { decide } from '../memories/decisions';
+import { commitMemory, draftMemory, findMemory, submission } from '../memories/drafts';
+import { listMemories, readMemories } from '../memories/memoryView';
+import { requireRoom } from '../memories/quota';
+import { deleteMemories } from '../memories/removal';
+import { factsFor } from '../memories/visibility';
+import { found } from '../queries';
+import type { Row } from '../tables';
+
+/** No refusal may give away a memory that is hidden from the caller. Authors know their own. */
+function requireKnown(change: CapsuleChange, userId: string, memory: Row<'memories'>): void {
+  const standing = change.standingOf(userId);
+  const facts = factsFor(userId, memory);
+  const isRevealed = standing.state !== 'open' || memory.phase === 'committed';
+  const isKnown = facts.isOwn || (isRevealed && isAccountedTo(standing, facts));
+  if (memory.revision === 0 || !isKnown) throw new Refusal('not_found');
+  if (memory.phase === 'deleted') throw new Refusal('memory_deleted');
+}
+
+async function readBack(change: CapsuleChange, userId: string, id: string): Promise<Memory> {
+  const reader = { capsuleId: change.capsule.id, userId, standing: change.standingOf(userId) };
+  return found((await readMemories(change.db, reader, [id]))[0]);
+}
+
+export const memoryHandlers: Handlers<typeof memoryRoutes> = {
+  draftMemory: (context, { userId, body }) => draftMemory(context, userId, body),
+
+  async commitMemory(context, { userId, params }) {
+    await commitMemory(context, userId, params.id);
+    return {};
+  },
+
+  async listMemories(context, { userId, params, query }) {
+    const standing = await readStanding(context, params.id, userId);
+    return listMemories(context.db, { capsuleId: params.id, userId, standing }, query);
+  },
+
+  async lookUpMemories(context, { userId, params, body }) {
+    const standing = await readStanding(context, params.id, userId);
+    const reader = { capsuleId: params.id, userId, standing };
+    return { items: await readMemories(context.db, reader, body.memoryIds) };
+  },
+
+  editMemory: (context, { userId, params: { id }, body }) =>
+    changeCapsuleOf(context, ['memories', id], async (change) => {
+      const memory = found(await findMemory(change.db, id));
+      requireKnown(change, userId, memory);
+      refuseIf(whyNotEdit(change.standingOf(userId), factsFor(userId, memory)));
+      const isRepeat =
+        memory.revision === body.seenRevision + 1 && memory.enc_meta === body.encMeta;
+      if (!isRepeat) {
+        if (memory.revision !== body.seenRevision) throw new Refusal('memory_edited');
+        requireRoom(context, change, body.encMeta.length - memory.enc_meta.length);
+        await change.db
+          .updateTable('memories')
+          .set({ ...submission(change, memory), enc_meta: body.encMeta })
+          .where('id', '=', id)
+          .execute();
+        change.tellMemoriesChanged([memory]);
+      }
+      return readBack(change, userId, id);
+    }),
+
+  deleteMemory: (context, { userId, params: { id } }) =>
+    changeCapsuleOf(context, ['memories', id], async (change) => {
+      const memory = found(await findMemory(change.db, id));
+      const facts = factsFor(userId, memory);
+      if (facts.isOwn && memory.phase === 'deleted') return {};
+      if (!facts.isOwn || memory.phase !== 'draft') {
+        requireKnown(change, userId, memory);
+        refuseIf(whyNotDelete(change.standingOf(userId), facts));
+      }
+      await deleteMemories(change, userId, id);
+      return {};
+    }),
+
+  reviewMemory: (context, { userId, params: { id }, body }) =>
+    changeCapsuleOf(context, ['memories', id], async (change) => {
+      requireKnown(change, userId, found(await findMemory(change.db, id)));
+      const [result] = await decide(change, userId, [{ ...body, memoryId: id }]);
+      refuseIf(found(result).refusal);
+      return readBack(change, userId, id);
+    }),
+
+  reviewMemories: (context, { userId, params, body }) =>
+    changeCapsule(context, params.id, async (change) => ({
+      results: await decide(change, userId, body.decisions),
+    })),
+};
