@@ -1,7 +1,8 @@
 import type { Kysely } from 'kysely';
 
 import type { Tables } from '../tables';
-import { openEmbeddedDatabase, openMemoryDatabase } from './embeddedDatabase';
+import { openEmbeddedDatabase } from './embeddedDatabase';
+import { openMemoryDatabase } from './memoryDatabase';
 import { openPostgresDatabase } from './postgresDatabase';
 
 /**

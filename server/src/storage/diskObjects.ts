@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { open, readdir, rm, stat } from 'node:fs/promises';
+import { open, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+
+import { MIB } from '@/domain/limits';
+import { Refusal } from '@/domain/refusals';
+import { HOUR } from '@/domain/time';
 
 import { makeDirectory, writeDurably } from './durableFiles';
 import { type LinkSigning, localObjects, type Shelf } from './localObjects';
 import { OBJECT_KEY, type ObjectStore } from './objectStore';
 
 const INCOMING = 'incoming';
+/** Uploads stop short of a full disk, so that the database can go on reviewing and opening. */
+const RESERVED_BYTES = 64 * MIB;
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -44,11 +50,27 @@ export function diskShelf(directory: string): Shelf {
   };
 }
 
+/** An upload that stopped this long ago was cut off by a crash, and never acknowledged. */
+async function clearDeadUploads(incoming: string): Promise<void> {
+  for (const name of await readdir(incoming)) {
+    const facts = await stat(join(incoming, name)).catch(nullIfMissing);
+    if (facts && Date.now() - facts.mtimeMs > HOUR) await rm(join(incoming, name), { force: true });
+  }
+}
+
 export async function openDiskObjects(
   directory: string,
   signing: LinkSigning,
 ): Promise<ObjectStore> {
-  // Whatever is here was cut off by a crash, and was never acknowledged.
-  await rm(join(directory, INCOMING), { recursive: true, force: true });
-  return localObjects(diskShelf(directory), signing);
+  await makeDirectory(join(directory, INCOMING));
+  await clearDeadUploads(join(directory, INCOMING));
+  const shelf = diskShelf(directory);
+
+  const write: Shelf['write'] = async (key, content) => {
+    const { bavail, bsize } = await statfs(directory);
+    if (bavail * bsize < RESERVED_BYTES) throw new Refusal('storage_full');
+    await shelf.write(key, content);
+  };
+
+  return localObjects({ ...shelf, write }, signing);
 }

@@ -1,17 +1,26 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the package has no types
 /// <reference path="./fs-native-extensions.d.ts" />
 import { open } from 'node:fs/promises';
-import { dirname } from 'node:path';
 
-import { tryLock } from 'fs-native-extensions';
+import { tryLock, unlock, waitForLock } from 'fs-native-extensions';
 
-import { OperatorError } from '../operatorError';
+/** The kernel holds the lock, so it ends with the process, however that ends. */
+export interface FileLock {
+  tryTake(): boolean;
+  take(): Promise<void>;
+  release(): void;
+  /** Releases it too. */
+  close(): Promise<void>;
+}
 
-export class AlreadyLocked extends OperatorError {}
-
-/** The kernel holds this lock, so it ends with the process, however that ends. */
-export async function lockFile(path: string): Promise<() => Promise<void>> {
+export async function openFileLock(path: string): Promise<FileLock> {
   const file = await open(path, 'a');
-  if (tryLock(file.fd)) return () => file.close();
-  await file.close();
-  throw new AlreadyLocked(`${dirname(path)} is in use by another process.`);
+  return {
+    tryTake: () => tryLock(file.fd),
+    take: async () => {
+      if (!tryLock(file.fd)) await waitForLock(file.fd);
+    },
+    release: () => unlock(file.fd),
+    close: () => file.close(),
+  };
 }

@@ -1,5 +1,4 @@
-import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
-import type { IncomingMessage } from 'node:http';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import type {} from '@fastify/swagger';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
@@ -9,7 +8,7 @@ import { Refusal } from '@/domain/refusals';
 
 import type { Clock } from '../clock';
 import { storageRefusal } from './failures';
-import type { ObjectFacts, ObjectStore } from './objectStore';
+import { checkedContent, CIPHERTEXT_TYPE, type ObjectFacts, type ObjectStore } from './objectStore';
 import type { Secrets } from './secrets';
 
 /** Where a local store keeps its bytes. `write` keeps nothing if the content throws. */
@@ -29,23 +28,6 @@ interface Permit extends Partial<ObjectFacts> {
 interface ObjectRequest {
   Params: { '*': string };
   Querystring: { permit?: unknown };
-}
-
-const CIPHERTEXT_TYPE = 'application/octet-stream';
-
-async function* checked(body: IncomingMessage, facts: ObjectFacts): AsyncIterable<Uint8Array> {
-  const hash = createHash('sha256');
-  let received = 0;
-  // Destroying the request would close the socket before the refusal is sent.
-  for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-    received += chunk.length;
-    if (received > facts.bytes) throw new Refusal('too_large');
-    hash.update(chunk);
-    yield chunk;
-  }
-  if (received < facts.bytes || hash.digest('base64') !== facts.sha256) {
-    throw new Refusal('upload_corrupt');
-  }
 }
 
 /** An object store served by this process, through signed URLs that work as S3's do. */
@@ -75,15 +57,16 @@ export function localObjects(shelf: Shelf, { secrets, clock }: LinkSigning): Obj
   }
 
   const routes: FastifyPluginAsync = async (app) => {
-    // The signature is the limit here: a grid asks for hundreds of thumbnails at once.
-    const options = { schema: { hide: true }, config: { rateLimit: false as const } };
+    const options = { schema: { hide: true } };
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
     app.put<ObjectRequest>('/objects/*', options, async (request) => {
       try {
         const facts = permitOf(request) as ObjectFacts;
-        await shelf.write(request.params['*'], checked(request.raw, facts));
+        // Destroying the request would close the socket before a refusal is sent.
+        const body = request.raw.iterator({ destroyOnReturn: false });
+        await shelf.write(request.params['*'], checkedContent(body, facts));
         return {};
       } catch (error) {
         if (request.raw.readableAborted) throw new Refusal('upload_corrupt');

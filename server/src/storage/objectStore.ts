@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 
 import type { FastifyPluginAsync } from 'fastify';
+
+import { Refusal } from '@/domain/refusals';
 
 /** What an object must be. `sha256` is base64. */
 export interface ObjectFacts {
@@ -16,13 +19,13 @@ export interface ListedObject {
 
 /** Ciphertext, one object for each segment. A store out of reach refuses with `unavailable`. */
 export interface ObjectStore {
-  /** The URL accepts these very bytes and no others. */
+  /** Only these very bytes can become the object, however often the URL is used. */
   uploadUrl(
     key: string,
     facts: ObjectFacts,
   ): Promise<{ url: string; headers: Record<string, string> }>;
   downloadUrl(key: string): Promise<string>;
-  /** Null when there is no such object. */
+  /** Null until the right bytes have arrived. With S3, the first call after that reads them. */
   size(key: string): Promise<number | null>;
   read(key: string): Promise<Readable | null>;
   /** Keys that name nothing are passed over. */
@@ -32,18 +35,29 @@ export interface ObjectStore {
   routes?: FastifyPluginAsync;
 }
 
-export const OBJECT_KEY = /^[0-9a-f]{2}[0-9a-f.-]{1,200}$/;
+export const CIPHERTEXT_TYPE = 'application/octet-stream';
 
-/** The key holds the hash, so no upload URL, however old, can put other bytes under it. */
-export function objectKey(mediaId: string, segment: number, sha256: string): string {
-  return [mediaId.toLowerCase(), segment, Buffer.from(sha256, 'base64').toString('hex')].join('.');
+export const OBJECT_KEY = /^[0-9a-f]{2}[0-9a-z.-]{1,200}$/;
+
+/** The hash is in the name, so `sha256sum` alone can check an object. */
+export function objectKey(uuid: string, segment: number, sha256: string): string {
+  return [uuid, segment, Buffer.from(sha256, 'base64').toString('hex')].join('.');
 }
 
-export function mediaIdOfKey(key: string): string {
-  return key.slice(0, key.indexOf('.'));
-}
-
-/** In hex. */
-export function sha256OfKey(key: string): string {
-  return key.slice(key.lastIndexOf('.') + 1);
+/** Passes the content on, and throws before it ends unless it is exactly what `facts` say. */
+export async function* checkedContent(
+  content: AsyncIterable<Uint8Array>,
+  facts: ObjectFacts,
+): AsyncIterable<Uint8Array> {
+  const hash = createHash('sha256');
+  let received = 0;
+  for await (const chunk of content) {
+    received += chunk.length;
+    if (received > facts.bytes) throw new Refusal('too_large');
+    hash.update(chunk);
+    yield chunk;
+  }
+  if (received < facts.bytes || hash.digest('base64') !== facts.sha256) {
+    throw new Refusal('upload_corrupt');
+  }
 }

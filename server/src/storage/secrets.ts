@@ -13,12 +13,16 @@ export interface Secrets {
 }
 
 /** Made on first start and kept in the database, so processes share it and backups include it. */
-export async function loadSecrets(database: Database): Promise<Secrets> {
+export async function loadSecrets(
+  database: Database,
+  beforeFirstStart?: () => Promise<void>,
+): Promise<Secrets> {
   const root = await database.sql.transaction().execute(async (transaction) => {
     await sql`select pg_advisory_xact_lock(${sql.lit(CREATION_LOCK)})`.execute(transaction);
     await sql`create table if not exists server_secret (secret text not null)`.execute(transaction);
     const kept = await sql<{ secret: string }>`table server_secret`.execute(transaction);
     if (kept.rows[0]) return kept.rows[0].secret;
+    await beforeFirstStart?.();
     const secret = randomBytes(SECRET_BYTES).toString('base64');
     await sql`insert into server_secret values (${secret})`.execute(transaction);
     return secret;

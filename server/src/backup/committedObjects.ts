@@ -1,0 +1,98 @@
+import { Readable } from 'node:stream';
+
+import { isRefusal } from '@/domain/refusals';
+
+import { migrate } from '../migrations';
+import type { Progress } from '../progress';
+import { type DatabasePlace, openDatabase } from '../storage/database';
+import type { Shelf } from '../storage/localObjects';
+import { checkedContent, type ObjectFacts } from '../storage/objectStore';
+
+const PARALLEL_OBJECTS = 8;
+
+export interface CommittedObject extends ObjectFacts {
+  key: string;
+  memoryId: string;
+  capsuleId: string;
+}
+
+export interface Damage extends CommittedObject {
+  problem: 'missing' | 'corrupt' | 'unreadable';
+}
+
+export interface Findings {
+  objects: CommittedObject[];
+  damage: Damage[];
+}
+
+export interface Inspection {
+  /** What the database refers to at this moment. */
+  list(): Promise<CommittedObject[]>;
+  source: Pick<Shelf, 'read'>;
+  /** Where sound objects are copied to, if anywhere. */
+  target?: Pick<Shelf, 'write'>;
+  progress: Progress;
+}
+
+export async function listCommittedObjects(place: DatabasePlace): Promise<CommittedObject[]> {
+  const database = await openDatabase(place);
+  try {
+    await migrate(database);
+    return await database.sql
+      .selectFrom('segments')
+      .innerJoin('media', 'media.id', 'segments.media_id')
+      .innerJoin('memories', 'memories.id', 'media.memory_id')
+      .where('memories.phase', '=', 'committed')
+      .select(['segments.object_key as key', 'segments.bytes', 'segments.sha256'])
+      .select(['memories.id as memoryId', 'memories.capsule_id as capsuleId'])
+      .execute();
+  } finally {
+    await database.close();
+  }
+}
+
+async function problemWith(
+  object: CommittedObject,
+  { source, target }: Inspection,
+): Promise<Damage['problem'] | null> {
+  try {
+    const stored = await source.read(object.key);
+    if (!stored) return 'missing';
+    const content = checkedContent(stored, object);
+    if (target) await target.write(object.key, content);
+    else await Readable.from(content).forEach(() => undefined);
+    return null;
+  } catch (error) {
+    if (isRefusal(error, 'upload_corrupt', 'too_large')) return 'corrupt';
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (code === 'EIO' && syscall === 'read') return 'unreadable';
+    throw error;
+  }
+}
+
+/**
+ * Checks every committed object against its hash. A running server may delete a memory meanwhile,
+ * so an object counts as missing only if the database still refers to it afterwards.
+ */
+export async function inspectObjects(inspection: Inspection): Promise<Findings> {
+  const step = inspection.target ? 'Copying media' : 'Checking media';
+  const problems = new Map<string, Damage['problem'] | null>();
+  for (;;) {
+    const objects = await inspection.list();
+    const unseen = objects.filter(({ key }) => !problems.has(key));
+    let done = 0;
+    await Readable.from(unseen).forEach(
+      async (object) => {
+        problems.set(object.key, await problemWith(object, inspection));
+        inspection.progress(step, ++done, unseen.length);
+      },
+      { concurrency: PARALLEL_OBJECTS },
+    );
+    if (unseen.some(({ key }) => problems.get(key) === 'missing')) continue;
+    const damage = objects.flatMap((object) => {
+      const problem = problems.get(object.key);
+      return problem ? [{ ...object, problem }] : [];
+    });
+    return { objects, damage };
+  }
+}

@@ -1,0 +1,64 @@
+import { join } from 'node:path';
+
+import type { Clock } from '../clock';
+import { migrate } from '../migrations';
+import { OperatorError } from '../operatorError';
+import type { Settings } from '../settings';
+import { type Database, openDatabase } from './database';
+import { diskShelf, openDiskObjects } from './diskObjects';
+import { createMemoryObjects } from './memoryObjects';
+import type { ObjectStore } from './objectStore';
+import { loadSecrets, type Secrets } from './secrets';
+
+export interface Storage {
+  database: Database;
+  objects: ObjectStore;
+  secrets: Secrets;
+  close(): Promise<void>;
+}
+
+export const databasePath = (dataDir: string): string => join(dataDir, 'database');
+export const objectsPath = (dataDir: string): string => join(dataDir, 'objects');
+
+/** The SDK takes a while to load, and most servers never need it. */
+export async function openS3IfSet({ s3 }: Settings): Promise<ObjectStore | null> {
+  return s3 && (await import('./s3Objects')).openS3Objects(s3);
+}
+
+/** A new database would take every object for an orphan and clear it away. */
+async function refuseForeignObjects(objects: Pick<ObjectStore, 'list'>): Promise<void> {
+  for await (const { key } of objects.list()) {
+    throw new OperatorError(
+      `The database is new, but the object store already holds media (${key}). Check DATA_DIR, DATABASE_URL and S3_BUCKET.`,
+    );
+  }
+}
+
+export async function openStorage(settings: Settings, clock: Clock): Promise<Storage> {
+  const { dataDir, databaseUrl } = settings;
+  const s3 = await openS3IfSet(settings);
+  const database = await openDatabase(
+    databaseUrl
+      ? { kind: 'postgres', url: databaseUrl }
+      : { kind: 'embedded', directory: databasePath(dataDir) },
+  );
+  try {
+    await migrate(database);
+    const secrets = await loadSecrets(database, () =>
+      refuseForeignObjects(s3 ?? diskShelf(objectsPath(dataDir))),
+    );
+    const objects = s3 ?? (await openDiskObjects(objectsPath(dataDir), { secrets, clock }));
+    return { database, objects, secrets, close: database.close };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+export async function openMemoryStorage(clock: Clock): Promise<Storage> {
+  const database = await openDatabase({ kind: 'memory' });
+  await migrate(database);
+  const secrets = await loadSecrets(database);
+  const objects = createMemoryObjects({ secrets, clock });
+  return { database, objects, secrets, close: database.close };
+}
