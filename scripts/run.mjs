@@ -1,4 +1,5 @@
 // The entry of every npm script. It uses only Node itself, so it works before anything is installed.
+import { bundleCommand } from './lib/bundleCommand.mjs';
 import { buildWebIfStale, installIfStale } from './lib/freshness.mjs';
 import { run } from './lib/shell.mjs';
 
@@ -11,6 +12,7 @@ const withWebBuild = (task) => async (args) => {
 
 const TASKS = {
   'build-web': buildWebIfStale,
+  'build-command': withWebBuild(bundleCommand),
   start: withWebBuild((args) => typescript('server/src/cli.ts')(['serve', ...args])),
   demo: withWebBuild(typescript('tools/demo/main.ts')),
   'try-media': withWebBuild(typescript('tools/try-media/main.ts')),

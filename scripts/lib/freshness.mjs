@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { precompress } from './precompress.mjs';
 import { projectRoot, run, toStandardError } from './shell.mjs';
 
 function filesUnder(path) {
@@ -33,7 +34,8 @@ export function installIfStale() {
 const WEB_INPUTS = ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'metro.config.js'];
 
 export function buildWebIfStale() {
-  return redoIfChanged([...WEB_INPUTS, 'package-lock.json'], 'dist/.web-built-from', () =>
-    run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], toStandardError),
-  );
+  return redoIfChanged([...WEB_INPUTS, 'package-lock.json'], 'dist/.web-built-from', async () => {
+    await run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], toStandardError);
+    await precompress(join(projectRoot, 'dist/web'));
+  });
 }

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { homedir, tmpdir } from 'node:os';
@@ -7,10 +8,27 @@ import { readSettings } from '../../../server/src/settings';
 import { openS3IfSet } from '../../../server/src/storage';
 import { findProgram, freePorts, startDaemon } from './processes';
 
-/** `.ci/services.sh` installs it here. */
-const INSTALLED_IN = join(homedir(), '.cache/shared-time-capsule/seaweedfs/bin');
+const INSTALLED_IN = join(homedir(), '.cache/shared-time-capsule/seaweedfs');
 
-export const hasSeaweed = () => Boolean(findProgram('weed', [INSTALLED_IN]));
+const findWeed = () => findProgram('weed', [join(INSTALLED_IN, 'bin')]);
+
+export const canRunSeaweed = () => Boolean(findWeed() ?? findProgram('micromamba'));
+
+function installWeedIfMissing() {
+  if (!canRunSeaweed()) throw new Error('This needs SeaweedFS, or micromamba to install it.');
+  if (findWeed()) return;
+  const args = [
+    'create',
+    '-y',
+    '-q',
+    '-p',
+    INSTALLED_IN,
+    '--override-channels',
+    '-c',
+    'conda-forge',
+  ];
+  execFileSync('micromamba', [...args, 'seaweedfs'], { stdio: ['ignore', 2, 2] });
+}
 
 /** It answers well before it can store, so readiness is a real upload. */
 async function storeSomething(variables: Record<string, string>) {
@@ -24,8 +42,7 @@ async function storeSomething(variables: Record<string, string>) {
 
 /** A SeaweedFS of one's own on loopback. `variables` are the server's settings but for the bucket. */
 export async function startSeaweed() {
-  const weed = findProgram('weed', [INSTALLED_IN]);
-  if (!weed) throw new Error('This needs SeaweedFS. Install it with: bash .ci/services.sh');
+  installWeedIfMissing();
   const folder = mkdtempSync(join(tmpdir(), 'capsule-seaweed-'));
   const credentials = { accessKey: randomUUID(), secretKey: randomUUID() };
   const identity = {
@@ -53,7 +70,8 @@ export async function startSeaweed() {
     S3_ACCESS_KEY_ID: credentials.accessKey,
     S3_SECRET_ACCESS_KEY: credentials.secretKey,
   };
-  const launch = () => startDaemon(weed, args, () => storeSomething(variables), { cwd: folder });
+  const launch = () =>
+    startDaemon(findWeed()!, args, () => storeSomething(variables), { cwd: folder });
 
   let stop = await launch();
   const crash = () => stop('SIGKILL');

@@ -1,0 +1,11 @@
+// npm runs this when it packs the project or installs it from git, and both need the built command.
+// It also runs it after a plain install in the checkout, which needs nothing.
+import { resolve } from 'node:path';
+
+import { projectRoot, run } from './lib/shell.mjs';
+
+const { npm_command: command, npm_config_local_prefix: workedOn = '' } = process.env;
+const isPacking = command === 'pack' || command === 'publish';
+const isInstalledElsewhere = resolve(workedOn) !== resolve(projectRoot);
+
+if (isPacking || isInstalledElsewhere) await run('node', ['scripts/run.mjs', 'build-command']);
