@@ -10,7 +10,6 @@ import { isRefusal } from '@/domain/refusals';
 import { description, name, version } from '../../package.json';
 import { backUp, restore, verify } from './backup';
 import type { Findings } from './backup/committedObjects';
-import { NewerDataError } from './migrations';
 import { OperatorError } from './operatorError';
 import { progressOn } from './progress';
 import { readSettings } from './settings';
@@ -61,8 +60,7 @@ function report(outcome: string, { objects, damage }: Findings): void {
 function explain(error: Error): string | Error {
   if (isRefusal(error)) return `${error.message} (${error.cause})`;
   const isSystemError = 'syscall' in error || 'severity' in error;
-  const isExpected = error instanceof OperatorError || error instanceof NewerDataError;
-  return isExpected || isSystemError ? error.message : error;
+  return error instanceof OperatorError || isSystemError ? error.message : error;
 }
 
 const program = new Command(name)
