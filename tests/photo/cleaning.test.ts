@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { withDisplayExif } from '@/services/photo/exif';
 import { readFacts } from '@/services/photo/facts';
 import { heifColourProfile } from '@/services/photo/heif';
-import { withColourProfile } from '@/services/photo/jpeg';
+import { withColourProfile } from '@/services/photo/jpegProfile';
 
 import {
   cameraPhoto,

@@ -1,6 +1,6 @@
 export const photo = {
   title: 'Add your photos',
-  hint: 'Up to %{count} at a time, in full quality. Where they were taken is removed first.',
+  hint: 'Up to %{count} at a time, in full quality. Their location is removed first.',
   dropHint: 'You can also drop or paste photos here.',
   dropNow: 'Drop to add',
   choose: 'Choose photos',

@@ -7,7 +7,7 @@ export interface Painting {
   size: Size;
   turn: Turn;
   /** JPEG has no transparency, and would show black. */
-  isOnWhite: boolean;
+  isOnWhite?: boolean;
 }
 
 export function paint(image: CanvasImageSource, painting: Painting): OffscreenCanvas {

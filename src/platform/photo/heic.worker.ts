@@ -5,7 +5,7 @@ import { heicTo } from 'heic-to/csp';
 import type { Bytes } from '@/crypto/engine';
 import { PhotoFault } from '@/services/photo/fault';
 import { heifColourProfile } from '@/services/photo/heif';
-import { withColourProfile } from '@/services/photo/jpeg';
+import { withColourProfile } from '@/services/photo/jpegProfile';
 import { NO_TURN, type Picture } from '@/services/photo/picture';
 
 import { encode, paint, wholeArea } from './canvas.web';

@@ -2,8 +2,7 @@ import type { Bytes } from '@/crypto/engine';
 
 import { bigEndian, labelBytes } from './binary';
 import type { PhotoFacts } from './facts';
-import { withSegments } from './jpeg';
-import { MARKER, segmentBytes } from './jpegSegments';
+import { MARKER, segmentBytes, withSegments } from './jpegSegments';
 
 const TAG = { orientation: 0x112, exif: 0x8769, colourSpace: 0xa001, interop: 0xa005, index: 1 };
 const TYPE = { text: 2, short: 3, long: 4 };

@@ -2,6 +2,7 @@ import type { Bytes } from '@/crypto/engine';
 
 import { hasLabel, readBigEndian, readLabel } from './binary';
 import { PhotoFault } from './fault';
+import { isRgbProfile } from './jpegProfile';
 import type { Outline } from './picture';
 
 /** The version and flags with which some boxes start. */
@@ -65,5 +66,5 @@ export function heifColourProfile(bytes: Bytes): Bytes | undefined {
   return properties(bytes, 'colr')
     .filter((colour) => hasLabel(colour, 0, 'prof') || hasLabel(colour, 0, 'rICC'))
     .map((colour) => colour.subarray(4))
-    .find((profile) => hasLabel(profile, 16, 'RGB '));
+    .find(isRgbProfile);
 }

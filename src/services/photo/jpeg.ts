@@ -1,7 +1,8 @@
 import type { Bytes } from '@/crypto/engine';
 
-import { hasLabel, join, labelBytes, readBigEndian } from './binary';
+import { hasLabel, join, readBigEndian } from './binary';
 import { PhotoFault } from './fault';
+import { isProfile } from './jpegProfile';
 import { measureScan } from './jpegScan';
 import {
   findMarker,
@@ -13,8 +14,6 @@ import {
 } from './jpegSegments';
 import type { Outline } from './picture';
 
-const PROFILE_LABEL = 'ICC_PROFILE\0';
-const PROFILE_BYTES_PER_SEGMENT = 65_519;
 /** Both headers say how the colours are coded. After this length JFIF holds a thumbnail. */
 const COLOUR_HEADER_BYTES = 12;
 /** Far above any camera's count, and low enough that no file can make the work grow past its size. */
@@ -26,10 +25,6 @@ const TABLES: number[] = [
   MARKER.quantisationTables,
   MARKER.restartInterval,
 ];
-
-function isProfile({ marker, body }: Segment): boolean {
-  return marker === MARKER.colourProfile && hasLabel(body, 0, PROFILE_LABEL);
-}
 
 /** A list of what stays rather than of what goes, so that a kind of metadata unknown today goes too. */
 function keptBody(segment: Segment): Bytes | null {
@@ -86,33 +81,4 @@ export function cleanJpeg(bytes: Bytes): Outline {
     height: readBigEndian(frame.body, 1, 2),
     mayBeTransparent: false,
   };
-}
-
-function profileSegments(profile: Bytes): Bytes[] {
-  const count = Math.ceil(profile.length / PROFILE_BYTES_PER_SEGMENT);
-  return Array.from({ length: count }, (_, index) => {
-    const start = index * PROFILE_BYTES_PER_SEGMENT;
-    const part = profile.subarray(start, start + PROFILE_BYTES_PER_SEGMENT);
-    const body = join([labelBytes(PROFILE_LABEL), [index + 1, count], part]);
-    return segmentBytes(MARKER.colourProfile, body);
-  });
-}
-
-/** Puts segments at the start of a cleaned JPEG, after the JFIF header that must come first. */
-export function withSegments(cleaned: Bytes, segments: Bytes[]): Bytes {
-  const first = readSegment(cleaned, 2);
-  const at = first.marker === MARKER.jfif ? first.end : 2;
-  return join([cleaned.subarray(0, at), ...segments, cleaned.subarray(at)]);
-}
-
-/** Says what an encoder's JPEG really holds, in place of the profile that the encoder assumed. */
-export function withColourProfile(jpeg: Bytes, profile: Bytes): Bytes {
-  const kept = [jpeg.subarray(0, 2)];
-  let at = 2;
-  while (jpeg[at + 1] !== MARKER.startOfScan) {
-    const segment = readSegment(jpeg, at);
-    if (!isProfile(segment)) kept.push(jpeg.subarray(at, segment.end));
-    at = segment.end;
-  }
-  return withSegments(join([...kept, jpeg.subarray(at)]), profileSegments(profile));
 }

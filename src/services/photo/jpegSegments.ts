@@ -58,3 +58,10 @@ export function readSegment(bytes: Bytes, at: number): Segment & { end: number }
 export function segmentBytes(marker: number, body: ArrayLike<number>): Bytes {
   return join([[0xff, marker], bigEndian(body.length + 2, 2), body]);
 }
+
+/** Puts segments at the start of a cleaned JPEG, after the JFIF header that must come first. */
+export function withSegments(cleaned: Bytes, segments: Bytes[]): Bytes {
+  const first = readSegment(cleaned, 2);
+  const at = first.marker === MARKER.jfif ? first.end : 2;
+  return join([cleaned.subarray(0, at), ...segments, cleaned.subarray(at)]);
+}
