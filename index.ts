@@ -1,1 +1,2 @@
+import '@/platform/globals';
 import 'expo-router/entry';

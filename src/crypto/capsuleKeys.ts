@@ -85,7 +85,11 @@ export class CapsuleKeys {
   private openGrant(purpose: GrantPurpose, grant: string | null): Bytes {
     if (!grant) throw new DecryptionError('The capsule key has not been released');
     const { identity, capsuleId, served } = this;
-    const joinKey = unwrap(identity.selfKey, ['join-key', capsuleId], fromBase64(served.encJoinKey));
+    const joinKey = unwrap(
+      identity.selfKey,
+      ['join-key', capsuleId],
+      fromBase64(served.encJoinKey),
+    );
     const wrapped = unseal(identity, fromBase64(grant));
     return unwrap(joinKey, [purpose, capsuleId, identity.userId], wrapped);
   }

@@ -49,7 +49,11 @@ export class AccountService {
   /** Signs in and restores the keys too, since the phrase is at hand. */
   async resetPassword(reset: { email: string; phrase: string; password: string }): Promise<void> {
     const phrase = cleanPhrase(reset.phrase);
-    const body = { email: reset.email, password: reset.password, recoveryProof: recoveryProof(phrase) };
+    const body = {
+      email: reset.email,
+      password: reset.password,
+      recoveryProof: recoveryProof(phrase),
+    };
     const signedIn = await this.api.call('resetPassword', { body });
     await this.unlock(signedIn.account, phrase);
     await this.session.begin(signedIn);

@@ -44,13 +44,15 @@ export interface Connectivity {
   watch(listener: (isOnline: boolean) => void): () => void;
 }
 
+export type TabTopic = 'session' | 'queue' | 'drafts';
+
 /** Keeps the tabs of one browser out of each other's way. A phone has only one "tab". */
 export interface Tabs {
   /** Runs the work unless the lock is held, in this tab or another; says whether it ran. */
   runIfFree(lock: string, work: () => Promise<void>): Promise<boolean>;
   /** Tells the other tabs that something stored on the device has changed. */
-  announce(topic: 'queue' | 'session'): void;
-  listen(listener: (topic: 'queue' | 'session') => void): () => void;
+  announce(topic: TabTopic): void;
+  listen(listener: (topic: TabTopic) => void): () => void;
 }
 
 /** All that the services need from the device they run on. */

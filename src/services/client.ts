@@ -102,7 +102,7 @@ export class Client {
       }),
       tabs.listen((topic) => {
         if (topic === 'session') this.inBackground(this.session.load());
-        else if (this.isReady) this.inBackground(this.queue.load());
+        else if (topic === 'queue' && this.isReady) this.inBackground(this.queue.load());
       }),
     ];
   }

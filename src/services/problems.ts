@@ -25,7 +25,13 @@ export class Problem extends Error {
 /** Every failure has one of these, and each has its sentence in every language. */
 export type FailureCode = ProblemCode | RefusalCode;
 
+/** An error as plain data, fit for the store. */
+export interface Failure {
+  failure: FailureCode;
+}
+
 export function failureCode(error: unknown): FailureCode {
+  if (error instanceof Object && 'failure' in error) return (error as Failure).failure;
   if (error instanceof Refusal || error instanceof Problem) return error.code;
   return error instanceof DecryptionError ? 'unreadable' : 'unexpected';
 }

@@ -98,7 +98,8 @@ export class ApiClient extends EventEmitter<{ connection: [isOnline: boolean] }>
       try {
         return (await this.send(route, input as LooseInput, signal)) as RouteOutput<Routes[Name]>;
       } catch (error) {
-        const wait = (isRefusal(error) && error.retryAfterMs) || backoffDelay(this.backoff, attempt);
+        const wait =
+          (isRefusal(error) && error.retryAfterMs) || backoffDelay(this.backoff, attempt);
         const isHopeless = signal?.aborted || !this.adapters.connectivity.isOnline();
         if (attempt === attempts || isHopeless || wait > LONGEST_WAIT_MS || !isPassing(error)) {
           throw error;

@@ -43,7 +43,8 @@ export class Downloader {
       try {
         return await this.download(url, segmentLength(media.bytes, segment), signal);
       } catch (cause) {
-        if (attempt === ATTEMPTS || signal?.aborted) throw new Problem('download_failed', { cause });
+        if (attempt === ATTEMPTS || signal?.aborted)
+          throw new Problem('download_failed', { cause });
       }
     }
   }

@@ -1,0 +1,15 @@
+import type { Uploader } from '@/services/adapters';
+
+import { storedFile } from './files.native';
+
+export const upload: Uploader = async ({ path, url, headers, signal, onProgress }) => {
+  const answer = await storedFile(path).upload(url, {
+    httpMethod: 'PUT',
+    headers,
+    signal,
+    // On iOS the system then carries on with it while the app is suspended.
+    sessionType: 'background',
+    onProgress: ({ bytesSent }) => onProgress(bytesSent),
+  });
+  return { status: answer.status, retryAfter: new Headers(answer.headers).get('retry-after') };
+};

@@ -1,0 +1,22 @@
+import type { Uploader } from '@/services/adapters';
+
+import { files } from './files.web';
+
+/** XMLHttpRequest, because fetch does not report the progress of an upload. */
+export const upload: Uploader = async ({ path, url, headers, signal, onProgress }) => {
+  const body = await files.read(path);
+  if (!body) throw new Error('The file to upload is missing');
+  signal.throwIfAborted();
+
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open('PUT', url);
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    request.upload.onprogress = ({ loaded }) => onProgress(loaded);
+    request.onload = () =>
+      resolve({ status: request.status, retryAfter: request.getResponseHeader('retry-after') });
+    request.onerror = request.onabort = () => reject(new Error('The upload got no answer'));
+    signal.addEventListener('abort', () => request.abort());
+    request.send(new Blob([body]));
+  });
+};

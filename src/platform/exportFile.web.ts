@@ -1,0 +1,17 @@
+import type { ExportedFile, ExportOutcome } from './exportFile';
+
+export async function saveFile({ uri, fileName }: ExportedFile): Promise<ExportOutcome> {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  return 'done';
+}
+
+export async function shareFile(file: ExportedFile): Promise<ExportOutcome> {
+  const blob = await (await fetch(file.uri)).blob();
+  const files = [new File([blob], file.fileName, { type: file.mimeType })];
+  if (!navigator.canShare?.({ files })) return saveFile(file);
+  return navigator.share({ files }).then(
+    () => 'done',
+    // The other refusal is that decrypting took longer than a tap counts for.
+    (error: DOMException) => (error.name === 'AbortError' ? 'cancelled' : saveFile(file)),
+  );
+}

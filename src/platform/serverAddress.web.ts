@@ -1,0 +1,1 @@
+export const serverAddress = { get: (): string => window.location.origin, set: null };

@@ -1,0 +1,19 @@
+import type { Bytes } from '@/crypto/engine';
+
+/** Plaintext that a player or picture can load, until it is released. */
+export interface TempFile {
+  uri: string;
+  release(): void;
+}
+
+/** For small pictures. Touches no disk. */
+export function tempFileFromBytes(bytes: Bytes, mimeType: string): TempFile;
+
+/** `fileName` needs the right extension, which is how iOS tells formats apart. */
+export function tempFileFromStream(
+  pieces: AsyncIterable<Bytes> | Iterable<Bytes>,
+  file: { fileName: string; mimeType: string },
+): Promise<TempFile>;
+
+/** Removes the plaintext that pickers, recorders and players left when the app was killed. */
+export function sweepTempFiles(): void;

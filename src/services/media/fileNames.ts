@@ -1,0 +1,24 @@
+import type { MemoryContent } from '@/domain/details';
+
+export type MediaMimeType = Extract<MemoryContent, { mimeType: string }>['mimeType'];
+
+const EXTENSIONS: Record<MediaMimeType | 'text/plain', string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/webp': 'webp',
+  'video/mp4': 'mp4',
+  'video/quicktime': 'mov',
+  'video/webm': 'webm',
+  'audio/mp4': 'm4a',
+  'audio/wav': 'wav',
+  'text/plain': 'txt',
+};
+
+/** Made from a day and an id only, so that nothing a person typed becomes part of a path. */
+export function fileNameOf(
+  memoryId: string,
+  mimeType: keyof typeof EXTENSIONS,
+  takenDay?: string,
+): string {
+  return `${takenDay ?? 'memory'}-${memoryId.slice(0, 8)}.${EXTENSIONS[mimeType]}`;
+}
