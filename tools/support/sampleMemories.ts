@@ -14,7 +14,9 @@ export function seededRandom(seed: number | string) {
 
 /** Repeatable bytes that look random. */
 export function seededBytes(seed: number | string, length: number) {
-  return new Uint8Array(createHash('shake256', { outputLength: length }).update(`${seed}`).digest());
+  return new Uint8Array(
+    createHash('shake256', { outputLength: length }).update(`${seed}`).digest(),
+  );
 }
 
 const SKIES = [
@@ -46,7 +48,11 @@ export function landscapeSvg(seed: number | string, width: number, height: numbe
 }
 
 export async function landscapeJpeg(seed: number | string, width = 1200, height = 900) {
-  return new Uint8Array(await sharp(landscapeSvg(seed, width, height)).jpeg().toBuffer());
+  return new Uint8Array(
+    await sharp(landscapeSvg(seed, width, height))
+      .jpeg()
+      .toBuffer(),
+  );
 }
 
 /** A photo memory around any bytes, for when nothing needs to draw it. */

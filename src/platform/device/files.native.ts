@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { Bytes } from "@/crypto/engine";
+import type { Bytes } from '@/crypto/engine';
 import { MIB } from '@/domain/limits';
 import type { FileStore } from '@/services/adapters';
 import { Problem } from '@/services/problems';

@@ -19,7 +19,7 @@ export interface Addition {
 /** Addresses a staged memory to a capsule. */
 export function newRecord(
   keys: CapsuleKeys,
-  { key, content, media }: Manifest,
+  { key, content, media }: Pick<Manifest, 'key' | 'content' | 'media'>,
   { memoryId: id, capsuleId, notes, isSurprise }: Addition,
   queuedAt: number,
 ): QueueRecord {

@@ -1,6 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
 
-import { ByteReader } from '@/crypto/byteReader';
 import { fromBase64 } from '@/crypto/encoding';
 import { LIMITS } from '@/domain/limits';
 import { isRefusal, Refusal } from '@/domain/refusals';
@@ -9,7 +8,6 @@ import type { Tabs } from '../adapters';
 import type { Backoff } from '../backoff';
 import type { CapsuleService } from '../capsules';
 import type { MediaReader } from '../media/mediaReader';
-import type { PreparedMemory } from '../preparedMemory';
 import { isProblem } from '../problems';
 import { type Courier, isFinalRefusal, totalBytes } from './courier';
 import { type Addition, newRecord } from './newRecord';
@@ -90,22 +88,13 @@ export class UploadQueue extends EventEmitter<QueueEvents> {
     await this.parts.staging.remove(id);
   }
 
-  /** Sends an undelivered memory to another capsule, under a new id and key. */
+  /** Sends an undelivered memory to another capsule. Only its key wrap changes. */
   async redirect(id: string, to: Pick<Addition, 'capsuleId' | 'isSurprise'>): Promise<void> {
-    const { media, staging } = this.parts;
-    const { draft, details } = this.recordOf(id);
-    const { content, ...notes } = details;
-    const parts: PreparedMemory['parts'] = {};
-    for (const { part } of draft.media) {
-      const plaintext = new ByteReader(media.stream(id, part));
-      parts[part] = { size: media.sizeOf(id, part), read: (_, length) => plaintext.take(length) };
-    }
-    const { memoryId } = await staging.stage({ content, takenDay: notes.takenDay, parts });
-    await this.add({ ...to, memoryId, notes }).catch(async (error: unknown) => {
-      await staging.discard(memoryId);
-      throw error;
-    });
-    await this.cancel(id);
+    const keys = await this.parts.capsules.keys(to.capsuleId);
+    const { key, draft, details, undelivered } = this.recordOf(id);
+    if (!undelivered) throw new Refusal('not_found');
+    const staged = { key, media: draft.media, content: details.content };
+    await this.save(newRecord(keys, staged, { ...to, memoryId: id, notes: details }, Date.now()));
   }
 
   /** Ends every backoff, as when the connection is back. */
