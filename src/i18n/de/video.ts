@@ -9,8 +9,6 @@ export const video: Catalogue['video'] = {
   chooseAgain: 'Anderes Video nehmen',
   preparing: 'Dein Video wird vorbereitet …',
   recordingName: 'Deine Aufnahme',
-  discard: 'Verwerfen',
-  tryAgain: 'Erneut versuchen',
   notAdded: '%{name} wurde nicht hinzugefügt',
   faults: {
     empty: 'Die Datei ist leer.',
@@ -30,8 +28,6 @@ export const video: Catalogue['video'] = {
     trim: 'Video kürzen',
   },
   trimmer: {
-    title: 'Kürzen',
-    close: 'Kürzen abbrechen',
     selected: '%{length} von %{total}',
     promise: 'Nur der umrahmte Teil wird hinzugefügt. Der Rest verlässt dieses Gerät nie.',
     start: 'Anfang',

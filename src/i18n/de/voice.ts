@@ -12,7 +12,6 @@ export const voice: Catalogue['voice'] = {
   timeLeft: 'Noch %{time}',
   saving: 'Deine Aufnahme wird gesichert …',
   recordAgain: 'Neu aufnehmen',
-  tryAgain: 'Erneut versuchen',
   notKept: 'Deine Aufnahme ist noch nicht gesichert',
   empty:
     'Es wurde nichts aufgenommen. Prüfe, ob das Mikrofon stummgeschaltet ist, und sprich etwas länger.',

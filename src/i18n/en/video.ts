@@ -7,8 +7,6 @@ export const video = {
   chooseAgain: 'Use another video',
   preparing: 'Preparing your video…',
   recordingName: 'Your recording',
-  discard: 'Discard',
-  tryAgain: 'Try again',
   notAdded: '%{name} was not added',
   faults: {
     empty: 'The file is empty.',
@@ -26,8 +24,6 @@ export const video = {
     trim: 'Trim video',
   },
   trimmer: {
-    title: 'Trim',
-    close: 'Close the trimmer',
     selected: '%{length} of %{total}',
     promise: 'Only the framed part is added. The rest never leaves this device.',
     start: 'Start',

@@ -10,7 +10,6 @@ export const voice = {
   timeLeft: '%{time} left',
   saving: 'Keeping your recording…',
   recordAgain: 'Record again',
-  tryAgain: 'Try again',
   notKept: 'Your recording is not saved yet',
   empty:
     'Nothing was recorded. Check that the microphone isn’t muted, and speak for a little longer.',

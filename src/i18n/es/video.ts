@@ -9,8 +9,6 @@ export const video: Catalogue['video'] = {
   chooseAgain: 'Usar otro vídeo',
   preparing: 'Preparando tu vídeo…',
   recordingName: 'Tu grabación',
-  discard: 'Desechar',
-  tryAgain: 'Reintentar',
   notAdded: '%{name} no se ha añadido',
   faults: {
     empty: 'El archivo está vacío.',
@@ -29,8 +27,6 @@ export const video: Catalogue['video'] = {
     trim: 'Recortar vídeo',
   },
   trimmer: {
-    title: 'Recortar',
-    close: 'Cerrar el recorte',
     selected: '%{length} de %{total}',
     promise: 'Solo se añade la parte enmarcada. El resto nunca sale de este dispositivo.',
     start: 'Inicio',

@@ -12,7 +12,6 @@ export const voice: Catalogue['voice'] = {
   timeLeft: 'Quedan %{time}',
   saving: 'Guardando tu grabación…',
   recordAgain: 'Grabar de nuevo',
-  tryAgain: 'Reintentar',
   notKept: 'Tu grabación aún no está guardada',
   empty:
     'No se ha grabado nada. Comprueba que el micrófono no esté silenciado y habla un poco más.',

@@ -9,8 +9,6 @@ export const video: Catalogue['video'] = {
   chooseAgain: 'Prendre une autre vidéo',
   preparing: 'Préparation de ta vidéo…',
   recordingName: 'Ton enregistrement',
-  discard: 'Abandonner',
-  tryAgain: 'Réessayer',
   notAdded: 'Impossible d’ajouter « %{name} »',
   faults: {
     empty: 'Le fichier est vide.',
@@ -30,8 +28,6 @@ export const video: Catalogue['video'] = {
     trim: 'Raccourcir la vidéo',
   },
   trimmer: {
-    title: 'Raccourcir',
-    close: 'Fermer le découpage',
     selected: '%{length} sur %{total}',
     promise: 'Seule la partie encadrée est ajoutée. Le reste ne quitte jamais cet appareil.',
     start: 'Début',

@@ -12,7 +12,6 @@ export const voice: Catalogue['voice'] = {
   timeLeft: 'Encore %{time}',
   saving: 'Sauvegarde de ton enregistrement…',
   recordAgain: 'Réenregistrer',
-  tryAgain: 'Réessayer',
   notKept: 'Ton enregistrement n’est pas encore sauvegardé',
   empty:
     'Rien n’a été enregistré. Vérifie que le micro n’est pas coupé et parle un peu plus longtemps.',

@@ -9,8 +9,6 @@ export const video: Catalogue['video'] = {
   chooseAgain: 'Andere video gebruiken',
   preparing: 'Je video wordt voorbereid…',
   recordingName: 'Je opname',
-  discard: 'Weggooien',
-  tryAgain: 'Opnieuw proberen',
   notAdded: '%{name} is niet toegevoegd',
   faults: {
     empty: 'Het bestand is leeg.',
@@ -29,8 +27,6 @@ export const video: Catalogue['video'] = {
     trim: 'Video inkorten',
   },
   trimmer: {
-    title: 'Inkorten',
-    close: 'Inkorten sluiten',
     selected: '%{length} van %{total}',
     promise: 'Alleen het omlijste deel wordt toegevoegd. De rest verlaat dit apparaat nooit.',
     start: 'Begin',

@@ -12,7 +12,6 @@ export const voice: Catalogue['voice'] = {
   timeLeft: 'Nog %{time}',
   saving: 'Je opname wordt bewaard…',
   recordAgain: 'Opnieuw opnemen',
-  tryAgain: 'Opnieuw proberen',
   notKept: 'Je opname is nog niet bewaard',
   empty: 'Er is niets opgenomen. Controleer of de microfoon niet gedempt is en praat iets langer.',
   unavailable:

@@ -9,8 +9,6 @@ export const video: Catalogue['video'] = {
   chooseAgain: 'Başka bir video kullan',
   preparing: 'Videon hazırlanıyor…',
   recordingName: 'Kaydın',
-  discard: 'Vazgeç',
-  tryAgain: 'Tekrar dene',
   notAdded: '%{name} eklenmedi',
   faults: {
     empty: 'Dosya boş.',
@@ -28,8 +26,6 @@ export const video: Catalogue['video'] = {
     trim: 'Videoyu kırp',
   },
   trimmer: {
-    title: 'Kırp',
-    close: 'Kırpmayı kapat',
     selected: '%{length} / %{total}',
     promise: 'Yalnızca çerçevedeki bölüm eklenir. Gerisi bu cihazdan çıkmaz.',
     start: 'Başlangıç',

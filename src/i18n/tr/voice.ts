@@ -12,7 +12,6 @@ export const voice: Catalogue['voice'] = {
   timeLeft: '%{time} kaldı',
   saving: 'Kaydın saklanıyor…',
   recordAgain: 'Yeniden kaydet',
-  tryAgain: 'Tekrar dene',
   notKept: 'Kaydın henüz saklanmadı',
   empty:
     'Hiçbir şey kaydedilmedi. Mikrofonun sessizde olmadığından emin ol ve biraz daha uzun konuş.',

@@ -2,6 +2,7 @@ import { type EncodedPacket, EncodedPacketSink } from 'mediabunny';
 
 import { SECOND } from '@/domain/time';
 
+import { withoutCamcorderData } from './camcorderData';
 import { ClipProblem } from './clipProblem';
 import type { Clip } from './openClip';
 import type { TrimRange } from './trimRange';
@@ -37,12 +38,14 @@ export async function* keptFrames(clip: Clip, range: TrimRange): Packets {
     throw new RangeError('A cut must start on a key frame.');
   }
   const isCutAtEnd = range.endMs < clip.endMs;
+  const isH264 = (await clip.video.getCodec()) === 'avc';
   for await (const packet of packetsFrom(sink, first)) {
     // Frames come in decoding order, so all that follow may depend on this one.
     if (packet.timestamp >= end + (isCutAtEnd ? -ROUNDING : ROUNDING)) return;
     if (packet.timestamp < first.timestamp) continue;
     const duration = Math.max(0, Math.min(packet.duration, end - packet.timestamp));
-    yield packet.clone({ timestamp: packet.timestamp - start, duration });
+    const data = isH264 ? withoutCamcorderData(packet.data) : packet.data;
+    yield packet.clone({ data, timestamp: packet.timestamp - start, duration });
   }
 }
 

@@ -5,6 +5,8 @@ import {
   type InputAudioTrack,
   type InputVideoTrack,
   IsobmffInputFormat,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP4,
   QTFF,
@@ -25,6 +27,9 @@ const READ_CACHE_BYTES = 2 * MIB;
 const MISSING_SECONDS_TOLERATED = 1;
 const CLOSEST_KEY_FRAMES_MS = 200;
 const MAX_KEY_FRAMES = 200_000;
+
+// It warns of every old codec, and those are handled.
+Logging.level = LogLevel.Errors;
 
 /** A video file that has been measured. Its times come from its frames, not from a header. */
 export interface Clip extends TrimRange {

@@ -1,23 +1,14 @@
-import type { Bytes } from '@/crypto/engine';
 import { LIMITS } from '@/domain/limits';
 
 import { sourceFromBytes } from '../byteSource';
 import type { PreparedMemory } from '../preparedMemory';
 import { cleanClip } from './cleanClip';
+import type { DrawFrames } from './frames';
 import type { Clip } from './openClip';
 import { lengthOf, type TrimRange } from './trimRange';
 
 /** Cameras open on a dark or blurred frame, so the poster is taken a little way in. */
 const POSTER_AFTER_MS = 500;
-
-export interface FrameRequest {
-  atMs: number;
-  /** The most pixels on the longer side. */
-  edge: number;
-}
-
-/** Upright JPEGs of a clip, one for each request, or none if this device cannot draw it. */
-export type DrawFrames = (requests: FrameRequest[]) => Promise<Bytes[]>;
 
 export async function prepareClip(
   clip: Clip,

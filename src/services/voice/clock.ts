@@ -4,14 +4,9 @@ function minutesAndSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** A running time, as players show it: 1:07. */
+/** A running time, rounded down as a stopwatch shows it: 1:07. */
 export function formatClock(ms: number): string {
   return minutesAndSeconds(Math.floor(Math.max(0, ms) / SECOND));
-}
-
-/** The length of a recording: to the nearest second, and never 0:00. */
-export function formatLength(ms: number): string {
-  return minutesAndSeconds(Math.max(1, Math.round(ms / SECOND)));
 }
 
 /** With tenths of a second: 1:07.4. */

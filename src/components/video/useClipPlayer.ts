@@ -1,0 +1,36 @@
+import {
+  useVideoPlayer,
+  type VideoPlayer,
+  type VideoPlayerStatus,
+  type VideoView,
+} from 'expo-video';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+
+import { showsPicture } from '@/platform/videoFrames';
+
+interface ClipPlayer {
+  player: VideoPlayer;
+  view: RefObject<VideoView | null>;
+  state: 'loading' | 'ready' | 'undrawable';
+}
+
+/** A player for a local file, and whether this device turned out able to draw it. */
+export function useClipPlayer(uri: string): ClipPlayer {
+  const player = useVideoPlayer(uri);
+  const view = useRef<VideoView>(null);
+  const [state, setState] = useState<ClipPlayer['state']>('loading');
+
+  useEffect(() => {
+    function follow({ status }: { status: VideoPlayerStatus }): void {
+      if (status === 'error') setState('undrawable');
+      if (status !== 'readyToPlay') return;
+      setState(showsPicture(player, view.current) ? 'ready' : 'undrawable');
+    }
+    // A small local file can be ready before this runs.
+    follow(player);
+    const subscription = player.addListener('statusChange', follow);
+    return () => subscription.remove();
+  }, [player]);
+
+  return { player, view, state };
+}

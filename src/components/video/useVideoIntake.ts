@@ -1,0 +1,134 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { showFailure, showToast } from '@/components/kit';
+import { useLatest } from '@/components/voice/useLatest';
+import { pickMedia, takeInterruptedPick, watchIncomingFiles } from '@/platform/mediaPicker';
+import { drawFrames } from '@/platform/videoFrames';
+import type { PickedFile } from '@/services/pickedFile';
+import type { PreparedMemory } from '@/services/preparedMemory';
+import { ClipProblem } from '@/services/video/clipProblem';
+import { loadClipTools } from '@/services/video/loadClipTools';
+import { firstRange, type TrimRange } from '@/services/video/trimRange';
+import { currentLanguage } from '@/state/locale';
+
+import type { IntakeStep } from './intakeStep';
+
+/** Redrawing for every frame that is copied would take longer than the copying. */
+const PROGRESS_STEP = 0.02;
+
+export type OnPrepared = (prepared: PreparedMemory, fileName?: string) => Promise<void>;
+
+interface VideoIntake {
+  step: IntakeStep;
+  /** Lets go of any file that is waiting, and moves on. */
+  leaveFor(step: IntakeStep): void;
+  choose(): Promise<void>;
+  takeRecording(file: PickedFile | null): void;
+}
+
+/** Takes a picked, dropped or recorded file through measuring, trimming and cleaning. */
+export function useVideoIntake(onPrepared: OnPrepared): VideoIntake {
+  const [step, setStep] = useState<IntakeStep>({ name: 'idle' });
+  const current = useRef(step);
+  const isMounted = useRef(false);
+  const handOver = useLatest(onPrepared);
+
+  function show(next: IntakeStep): void {
+    current.current = next;
+    setStep(next);
+    if (isMounted.current || !('file' in next)) return;
+    next.file.discard();
+    if (next.name === 'unsaved') showFailure(next.error);
+  }
+
+  function leaveFor(next: IntakeStep): void {
+    if ('file' in current.current) current.current.file.discard();
+    show(next);
+  }
+
+  function showProgress(progress: number): void {
+    const shown = current.current;
+    if (shown.name !== 'working' || progress - shown.progress < PROGRESS_STEP) return;
+    show({ name: 'working', progress });
+  }
+
+  async function add(file: PickedFile, isRecording: boolean, range?: TrimRange): Promise<void> {
+    show({ name: 'working', progress: 0 });
+    try {
+      const { needsTrimming, openClip, prepareClip, readTimeline } = await loadClipTools();
+      const clip = await openClip(file.source);
+      if (!range && needsTrimming(clip)) {
+        const timeline = await readTimeline(clip);
+        const keep = (chosen: TrimRange): void => void add(file, isRecording, chosen);
+        // The app's own camera was told to stop, so its overshoot is not the person's to trim.
+        if (isRecording) return keep(firstRange(timeline));
+        return show({ name: 'tooLong', file, timeline, keep });
+      }
+      const prepared = await prepareClip(
+        clip,
+        range ?? clip,
+        (requests) => drawFrames(file.uri, requests),
+        showProgress,
+      );
+      await handOver.current(prepared, isRecording ? undefined : file.name);
+      show({ name: 'idle' });
+    } catch (error) {
+      if (!(error instanceof ClipProblem)) {
+        const retry = (): void => void add(file, isRecording, range);
+        return show({ name: 'unsaved', file, error, retry });
+      }
+      const { fault } = error;
+      show(
+        isRecording ? { name: 'cameraFailed' } : { name: 'rejected', fileName: file.name, fault },
+      );
+    }
+    file.discard();
+  }
+
+  function takeFiles(files: PickedFile[]): void {
+    const first = current.current.name === 'working' ? undefined : files[0];
+    for (const file of files) if (file !== first) file.discard();
+    if (!first) return;
+    if (files.length > 1) showToast(currentLanguage().t('video.oneAtATime'));
+    leaveFor({ name: 'idle' });
+    void add(first, false);
+  }
+
+  async function choose(): Promise<void> {
+    try {
+      const result = await pickMedia({ kind: 'video', from: 'library', limit: 1 });
+      if (result.outcome === 'picked') takeFiles(result.files);
+    } catch {
+      leaveFor({ name: 'pickerFailed' });
+    }
+  }
+
+  function takeRecording(file: PickedFile | null): void {
+    leaveFor({ name: 'cameraFailed' });
+    if (!file) return;
+    void add({ ...file, name: currentLanguage().t('video.recordingName') }, true);
+  }
+
+  const onFiles = useEffectEvent(takeFiles);
+  const onLeave = useEffectEvent(leaveFor);
+  useEffect(() => {
+    isMounted.current = true;
+    // Fetched ahead, so that a connection lost while picking does no harm. `add` tries again.
+    loadClipTools().catch(() => undefined);
+    takeInterruptedPick('video').then(
+      (files) => onFiles(files),
+      () => onLeave({ name: 'pickerFailed' }),
+    );
+    const stopWatching = watchIncomingFiles({
+      onFiles: (files) => onFiles(files),
+      onDragChange: () => undefined,
+    });
+    return () => {
+      isMounted.current = false;
+      stopWatching();
+      if ('file' in current.current) current.current.file.discard();
+    };
+  }, []);
+
+  return { step, leaveFor, choose, takeRecording };
+}
