@@ -1,14 +1,17 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppFrame } from '@/components/shell/AppFrame';
+import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
+import { ClientProvider } from '@/state/ClientProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/DeadEnds';
 
 export default function RootLayout(): ReactNode {
   return (
-    <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppFrame>
+    <ClientProvider>
+      <AppFrame>
+        <GuardedRoutes />
+      </AppFrame>
+    </ClientProvider>
   );
 }

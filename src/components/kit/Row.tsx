@@ -8,7 +8,10 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-export interface RowProps extends Pick<TappableProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface RowProps extends Pick<
+  TappableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'accessibilityHint'
+> {
   title: string;
   detail?: string;
   icon?: IconName;

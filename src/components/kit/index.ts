@@ -24,4 +24,11 @@ export { Sheet } from './Sheet';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { hideToast, showFailure, showToast, ToastHost } from './toast';
+export {
+  dropWaitingToasts,
+  hideToast,
+  queueToast,
+  showFailure,
+  showToast,
+  ToastHost,
+} from './toast';

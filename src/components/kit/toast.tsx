@@ -1,12 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 
 import { SECOND } from '@/domain/time';
 import { failureCode } from '@/services/problems';
 import { currentLanguage } from '@/state/locale';
+import { createSignal, useSignal } from '@/state/signal';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -20,18 +21,28 @@ interface ToastOptions {
 
 type ToastContent = ToastOptions & { message: string };
 
-let latest: { content: ToastContent; hidesAt: number } | null = null;
+const latest = createSignal<ToastContent | null>(null);
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+const hosts = createSignal<string[]>([]);
+const waiting = new Map<string, ToastContent>();
 
 function presentLatest(): void {
-  const visibilityTime = latest ? latest.hidesAt - Date.now() : 0;
-  if (latest && visibilityTime > 0) Toast.show({ props: latest.content, visibilityTime });
+  if (latest.get()) Toast.show({});
 }
 
+/** Takes the place of the toast on screen. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const seconds = options.action ? 8 : 4;
-  latest = { content: { message, ...options }, hidesAt: Date.now() + seconds * SECOND };
+  latest.set({ message, ...options });
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, (options.action ? 8 : 4) * SECOND);
   presentLatest();
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For news that nobody asked for: it waits its turn, and replaces older news on its topic. */
+export function queueToast(topic: string, message: string, options: ToastOptions): void {
+  if (latest.get()) waiting.set(topic, { message, ...options });
+  else showToast(message, options);
 }
 
 export function showFailure(error: unknown): void {
@@ -39,11 +50,26 @@ export function showFailure(error: unknown): void {
 }
 
 export function hideToast(): void {
-  latest = null;
-  Toast.hide();
+  clearTimeout(hideTimer);
+  latest.set(null);
+  const [next] = waiting;
+  if (!next) return Toast.hide();
+  const [topic, { message, ...options }] = next;
+  waiting.delete(topic);
+  showToast(message, options);
 }
 
-function ToastPill({ message, icon = 'checkmark-circle', action }: ToastContent): ReactNode {
+/** At sign-out: what waits may name a capsule, and an action has nowhere to lead. */
+export function dropWaitingToasts(): void {
+  waiting.clear();
+  if (latest.get()?.action) hideToast();
+}
+
+function ToastPill({ hostId }: { hostId: string }): ReactNode {
+  const content = useSignal(latest);
+  const isOnTop = useSignal(hosts).at(-1) === hostId;
+  if (!content || !isOnTop) return null;
+  const { message, icon = 'checkmark-circle', action } = content;
   return (
     <View role="alert" style={styles.pill}>
       <View pointerEvents="none" style={styles.words}>
@@ -69,20 +95,25 @@ function ToastPill({ message, icon = 'checkmark-circle', action }: ToastContent)
   );
 }
 
-const config: ToastConfig = {
-  pill: ({ isVisible, props }) => isVisible && <ToastPill {...(props as ToastContent)} />,
-};
-
 /** One at the root and one in each sheet: the last to mount shows the toasts. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
   const isStill = useReducedMotion();
-  // A sheet that closes hands its toast to the host beneath.
-  useEffect(() => presentLatest, []);
+  const hostId = useId();
+  // A toast stays in view as a sheet opens over it, or closes under it.
+  useEffect(() => {
+    hosts.set([...hosts.get(), hostId]);
+    presentLatest();
+    return () => {
+      hosts.set(hosts.get().filter((id) => id !== hostId));
+      presentLatest();
+    };
+  }, [hostId]);
   return (
     <Toast
       type="pill"
-      config={config}
+      config={{ pill: ({ isVisible }) => isVisible && <ToastPill hostId={hostId} /> }}
+      autoHide={false}
       topOffset={top + spacing.md}
       animationConfig={{ type: 'timing', duration: isStill ? 0 : 180 }}
     />

@@ -15,8 +15,7 @@ export const account: Catalogue['account'] = {
     submit: 'Anmelden',
     toSignUp: 'Konto erstellen',
     forgot: 'Passwort vergessen?',
-    sessionEnded:
-      'Du wurdest abgemeldet. Melde dich wieder an: Alles Ungesendete ist noch auf diesem Gerät.',
+    sessionEnded: 'Du wurdest abgemeldet. Melde dich an, um weiterzumachen.',
   },
   signUp: {
     title: 'Erstelle dein Konto',
@@ -35,6 +34,7 @@ export const account: Catalogue['account'] = {
     address: 'Serveradresse',
     hint: 'Sie steht am Anfang jedes Einladungslinks deiner Gruppe.',
     invalid: 'Gib eine Adresse wie https://capsule.example.com ein.',
+    missing: 'Gib zuerst den Server deiner Gruppe ein',
   },
   phrase: {
     label: 'Wiederherstellungsphrase',
@@ -54,6 +54,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Wörter noch einmal zeigen',
     revealIntro: 'Gib dein Passwort ein, um sie zu sehen. Achte darauf, dass niemand mitliest.',
     reveal: 'Phrase zeigen',
+    wordCount: 'Die Phrase hat 12 Wörter. Hier stehen %{count}.',
+    unknownWord: 'Prüfe die Schreibweise von Wort %{position}, „%{word}“.',
   },
   restore: {
     title: 'Hol deine Erinnerungen zurück',
@@ -68,6 +70,7 @@ export const account: Catalogue['account'] = {
     nameSaved: 'Name gespeichert',
     phraseDetail: 'Nur mit deinem Passwort',
     promise: 'Auf deinem Gerät verschlüsselt. Keine Werbung, kein Tracking.',
+    changeName: 'Namen ändern',
   },
   blocked: {
     title: 'Blockierte Personen',
@@ -96,10 +99,16 @@ export const account: Catalogue['account'] = {
     intro:
       'Dein Name, deine Adresse und deine Schlüssel werden gelöscht, und du verlässt jede Kapsel. Das ist endgültig.',
     memories: 'Geteilte Erinnerungen',
-    keep: 'In den Kapseln lassen',
-    keepDetail: 'Sie bleiben, mit „Ehemaliges Mitglied“ als Namen.',
-    remove: 'Entfernen',
-    removeDetail: 'Sie werden aus jeder Kapsel gelöscht, auch aus versiegelten und offenen.',
+    fate: {
+      keep: {
+        title: 'In den Kapseln lassen',
+        detail: 'Sie bleiben, mit „Ehemaliges Mitglied“ als Namen.',
+      },
+      remove: {
+        title: 'Entfernen',
+        detail: 'Sie werden aus jeder Kapsel gelöscht, auch aus versiegelten und offenen.',
+      },
+    },
     successors: 'Neue Gastgeber',
     successorFor: 'Wer übernimmt „%{title}“?',
     soleMember: {

@@ -84,4 +84,5 @@ export const common: Catalogue['common'] = {
       'Dieser Link führt nirgendwohin. Falls es eine Einladung war, prüfe, ob sie vollständig ist.',
     goHome: 'Zum Start',
   },
+  quoted: '„%{text}“',
 };

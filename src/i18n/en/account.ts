@@ -12,7 +12,7 @@ export const account = {
     submit: 'Sign in',
     toSignUp: 'Create an account',
     forgot: 'Forgot your password?',
-    sessionEnded: 'You were signed out. Sign in again: anything unsent is still on this device.',
+    sessionEnded: 'You were signed out. Sign in to carry on.',
   },
   signUp: {
     title: 'Create your account',
@@ -30,6 +30,7 @@ export const account = {
     address: 'Server address',
     hint: 'It is the start of any invitation link from your group.',
     invalid: 'Enter an address like https://capsule.example.com.',
+    missing: "Enter your group's server first",
   },
   phrase: {
     label: 'Recovery phrase',
@@ -49,6 +50,8 @@ export const account = {
     showAgain: 'Show the words again',
     revealIntro: 'Enter your password to see it. Make sure nobody is looking.',
     reveal: 'Show phrase',
+    wordCount: 'The phrase has 12 words. This is %{count}.',
+    unknownWord: 'Check the spelling of word %{position}, “%{word}”.',
   },
   restore: {
     title: 'Restore your memories',
@@ -63,6 +66,7 @@ export const account = {
     nameSaved: 'Name saved',
     phraseDetail: 'Shown after your password',
     promise: 'Encrypted on your device. No ads, no trackers.',
+    changeName: 'Change name',
   },
   blocked: {
     title: 'Blocked people',
@@ -89,10 +93,16 @@ export const account = {
     intro:
       "Your name, address and keys are erased, and you leave every capsule. This can't be undone.",
     memories: 'Memories you shared',
-    keep: 'Keep them in the capsules',
-    keepDetail: 'They stay, shown as from “Former member”.',
-    remove: 'Remove them',
-    removeDetail: 'They are deleted from every capsule, sealed and open ones too.',
+    fate: {
+      keep: {
+        title: 'Keep them in the capsules',
+        detail: 'They stay, shown as from “Former member”.',
+      },
+      remove: {
+        title: 'Remove them',
+        detail: 'They are deleted from every capsule, sealed and open ones too.',
+      },
+    },
     successors: 'New owners',
     successorFor: 'Who takes over “%{title}”?',
     soleMember: {

@@ -79,4 +79,5 @@ export const common = {
     message: 'This link leads nowhere. If it was an invitation, check that you have all of it.',
     goHome: 'Go to Home',
   },
+  quoted: '“%{text}”',
 };

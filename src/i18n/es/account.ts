@@ -14,8 +14,7 @@ export const account: Catalogue['account'] = {
     submit: 'Iniciar sesión',
     toSignUp: 'Crear una cuenta',
     forgot: '¿Olvidaste tu contraseña?',
-    sessionEnded:
-      'Se ha cerrado tu sesión. Vuelve a entrar: lo que no se envió sigue en este dispositivo.',
+    sessionEnded: 'Se ha cerrado tu sesión. Vuelve a entrar para seguir.',
   },
   signUp: {
     title: 'Crea tu cuenta',
@@ -34,6 +33,7 @@ export const account: Catalogue['account'] = {
     address: 'Dirección del servidor',
     hint: 'Es el principio de cualquier enlace de invitación de tu grupo.',
     invalid: 'Escribe una dirección como https://capsule.example.com.',
+    missing: 'Indica primero el servidor de tu grupo',
   },
   phrase: {
     label: 'Frase de recuperación',
@@ -53,6 +53,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Volver a ver las palabras',
     revealIntro: 'Escribe tu contraseña para verla. Asegúrate de que nadie mira.',
     reveal: 'Mostrar la frase',
+    wordCount: 'La frase tiene 12 palabras. Aquí hay %{count}.',
+    unknownWord: 'Revisa cómo está escrita la palabra %{position}, «%{word}».',
   },
   restore: {
     title: 'Restaura tus recuerdos',
@@ -68,6 +70,7 @@ export const account: Catalogue['account'] = {
     nameSaved: 'Nombre guardado',
     phraseDetail: 'Se muestra con tu contraseña',
     promise: 'Cifrado en tu dispositivo. Sin anuncios ni rastreadores.',
+    changeName: 'Cambiar el nombre',
   },
   blocked: {
     title: 'Personas bloqueadas',
@@ -95,10 +98,16 @@ export const account: Catalogue['account'] = {
     intro:
       'Se borrarán tu nombre, tu correo y tus claves, y saldrás de todas las cápsulas. No se puede deshacer.',
     memories: 'Recuerdos compartidos',
-    keep: 'Dejarlos en las cápsulas',
-    keepDetail: 'Se quedan, a nombre de «Antiguo miembro».',
-    remove: 'Quitarlos',
-    removeDetail: 'Se eliminan de todas las cápsulas, también de las selladas y las abiertas.',
+    fate: {
+      keep: {
+        title: 'Dejarlos en las cápsulas',
+        detail: 'Se quedan, a nombre de «Antiguo miembro».',
+      },
+      remove: {
+        title: 'Quitarlos',
+        detail: 'Se eliminan de todas las cápsulas, también de las selladas y las abiertas.',
+      },
+    },
     successors: 'Nuevos responsables',
     successorFor: '¿Quién se encarga de «%{title}»?',
     soleMember: {

@@ -83,4 +83,5 @@ export const common: Catalogue['common'] = {
       'Este enlace no lleva a ninguna parte. Si era una invitación, comprueba que esté completa.',
     goHome: 'Ir al inicio',
   },
+  quoted: '«%{text}»',
 };

@@ -15,8 +15,7 @@ export const account: Catalogue['account'] = {
     submit: 'Se connecter',
     toSignUp: 'Créer un compte',
     forgot: 'Mot de passe oublié\u00a0?',
-    sessionEnded:
-      'Ta session a pris fin. Reconnecte-toi\u00a0: ce qui n’a pas été envoyé est toujours sur cet appareil.',
+    sessionEnded: 'Ta session a pris fin. Reconnecte-toi pour continuer.',
   },
   signUp: {
     title: 'Crée ton compte',
@@ -35,6 +34,7 @@ export const account: Catalogue['account'] = {
     address: 'Adresse du serveur',
     hint: 'C’est le début de tout lien d’invitation de ton groupe.',
     invalid: 'Saisis une adresse comme https://capsule.example.com.',
+    missing: 'Indique d’abord le serveur de ton groupe',
   },
   phrase: {
     label: 'Phrase de récupération',
@@ -54,6 +54,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Revoir les mots',
     revealIntro: 'Saisis ton mot de passe pour la voir. Assure-toi que personne ne regarde.',
     reveal: 'Afficher la phrase',
+    wordCount: 'La phrase compte 12 mots. Il y en a %{count} ici.',
+    unknownWord: 'Vérifie l’orthographe du mot %{position}, « %{word} ».',
   },
   restore: {
     title: 'Restaure tes souvenirs',
@@ -69,6 +71,7 @@ export const account: Catalogue['account'] = {
     nameSaved: 'Nom enregistré',
     phraseDetail: 'Affichée après ton mot de passe',
     promise: 'Chiffré sur ton appareil. Ni pub ni traqueurs.',
+    changeName: 'Changer de nom',
   },
   blocked: {
     title: 'Personnes bloquées',
@@ -97,10 +100,16 @@ export const account: Catalogue['account'] = {
     intro:
       'Ton nom, ton adresse et tes clés seront effacés, et tu quitteras toutes les capsules. C’est définitif.',
     memories: 'Souvenirs partagés',
-    keep: 'Les laisser dans les capsules',
-    keepDetail: 'Ils restent, au nom d’«\u00a0Ancien membre\u00a0».',
-    remove: 'Les retirer',
-    removeDetail: 'Ils sont supprimés de toutes les capsules, même scellées ou ouvertes.',
+    fate: {
+      keep: {
+        title: 'Les laisser dans les capsules',
+        detail: 'Ils restent, au nom d’«\u00a0Ancien membre\u00a0».',
+      },
+      remove: {
+        title: 'Les retirer',
+        detail: 'Ils sont supprimés de toutes les capsules, même scellées ou ouvertes.',
+      },
+    },
     successors: 'Nouveaux responsables',
     successorFor: 'Qui reprend «\u00a0%{title}\u00a0»\u00a0?',
     soleMember: {

@@ -82,4 +82,5 @@ export const common: Catalogue['common'] = {
     message: 'Ce lien ne mène nulle part. Si c’était une invitation, vérifie qu’elle est complète.',
     goHome: 'Aller à l’accueil',
   },
+  quoted: '«\u00a0%{text}\u00a0»',
 };

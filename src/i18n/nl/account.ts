@@ -14,8 +14,7 @@ export const account: Catalogue['account'] = {
     submit: 'Inloggen',
     toSignUp: 'Account maken',
     forgot: 'Wachtwoord vergeten?',
-    sessionEnded:
-      'Je bent uitgelogd. Log opnieuw in: alles wat niet is verstuurd, staat nog op dit apparaat.',
+    sessionEnded: 'Je bent uitgelogd. Log in om verder te gaan.',
   },
   signUp: {
     title: 'Maak je account',
@@ -33,6 +32,7 @@ export const account: Catalogue['account'] = {
     address: 'Serveradres',
     hint: 'Het staat aan het begin van elke uitnodigingslink van je groep.',
     invalid: 'Vul een adres in zoals https://capsule.example.com.',
+    missing: 'Vul eerst de server van je groep in',
   },
   phrase: {
     label: 'Herstelzin',
@@ -52,6 +52,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Woorden opnieuw tonen',
     revealIntro: 'Vul je wachtwoord in om hem te zien. Zorg dat niemand meekijkt.',
     reveal: 'Zin tonen',
+    wordCount: 'De zin heeft 12 woorden. Dit zijn er %{count}.',
+    unknownWord: 'Controleer de spelling van woord %{position}, ‘%{word}’.',
   },
   restore: {
     title: 'Herstel je herinneringen',
@@ -66,6 +68,7 @@ export const account: Catalogue['account'] = {
     nameSaved: 'Naam opgeslagen',
     phraseDetail: 'Alleen met je wachtwoord',
     promise: 'Versleuteld op je apparaat. Geen advertenties, geen trackers.',
+    changeName: 'Naam wijzigen',
   },
   blocked: {
     title: 'Geblokkeerde mensen',
@@ -93,10 +96,16 @@ export const account: Catalogue['account'] = {
     intro:
       'Je naam, adres en sleutels worden gewist en je verlaat elke capsule. Dit is definitief.',
     memories: 'Gedeelde herinneringen',
-    keep: 'In de capsules laten',
-    keepDetail: 'Ze blijven, met ‘Voormalig lid’ als naam.',
-    remove: 'Verwijderen',
-    removeDetail: 'Ze verdwijnen uit elke capsule, ook uit verzegelde en open capsules.',
+    fate: {
+      keep: {
+        title: 'In de capsules laten',
+        detail: 'Ze blijven, met ‘Voormalig lid’ als naam.',
+      },
+      remove: {
+        title: 'Verwijderen',
+        detail: 'Ze verdwijnen uit elke capsule, ook uit verzegelde en open capsules.',
+      },
+    },
     successors: 'Nieuwe beheerders',
     successorFor: 'Wie neemt ‘%{title}’ over?',
     soleMember: {

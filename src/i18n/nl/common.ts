@@ -83,4 +83,5 @@ export const common: Catalogue['common'] = {
       'Deze link leidt nergens heen. Was het een uitnodiging, controleer dan of die compleet is.',
     goHome: 'Naar start',
   },
+  quoted: '‘%{text}’',
 };

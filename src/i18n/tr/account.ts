@@ -14,7 +14,7 @@ export const account: Catalogue['account'] = {
     submit: 'Giriş yap',
     toSignUp: 'Hesap oluştur',
     forgot: 'Şifreni mi unuttun?',
-    sessionEnded: 'Oturumun kapandı. Tekrar giriş yap; gönderilmemiş her şey hâlâ bu cihazda.',
+    sessionEnded: 'Oturumun kapandı. Devam etmek için giriş yap.',
   },
   signUp: {
     title: 'Hesabını oluştur',
@@ -32,6 +32,7 @@ export const account: Catalogue['account'] = {
     address: 'Sunucu adresi',
     hint: 'Grubundan gelen davet bağlantılarının başında yazar.',
     invalid: 'https://capsule.example.com gibi bir adres gir.',
+    missing: 'Önce grubunun sunucusunu gir',
   },
   phrase: {
     label: 'Kurtarma ifadesi',
@@ -51,6 +52,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Kelimeleri tekrar göster',
     revealIntro: 'Görmek için şifreni gir. Kimsenin bakmadığından emin ol.',
     reveal: 'İfadeyi göster',
+    wordCount: 'İfade 12 kelimeden oluşur. Burada %{count} kelime var.',
+    unknownWord: '%{position}. kelimenin yazımını kontrol et: “%{word}”.',
   },
   restore: {
     title: 'Anılarını geri yükle',
@@ -65,6 +68,7 @@ export const account: Catalogue['account'] = {
     nameSaved: 'Ad kaydedildi',
     phraseDetail: 'Şifreni girdikten sonra gösterilir',
     promise: 'Cihazında şifrelenir. Reklam yok, takip yok.',
+    changeName: 'Adı değiştir',
   },
   blocked: {
     title: 'Engellenen kişiler',
@@ -91,10 +95,16 @@ export const account: Catalogue['account'] = {
     title: 'Hesabı sil',
     intro: 'Adın, adresin ve anahtarların silinir, tüm kapsüllerden ayrılırsın. Bu geri alınamaz.',
     memories: 'Paylaştığın anılar',
-    keep: 'Kapsüllerde kalsınlar',
-    keepDetail: '“Eski üye” adıyla kalırlar.',
-    remove: 'Kaldırılsınlar',
-    removeDetail: 'Mühürlü ve açık olanlar dahil tüm kapsüllerden silinirler.',
+    fate: {
+      keep: {
+        title: 'Kapsüllerde kalsınlar',
+        detail: '“Eski üye” adıyla kalırlar.',
+      },
+      remove: {
+        title: 'Kaldırılsınlar',
+        detail: 'Mühürlü ve açık olanlar dahil tüm kapsüllerden silinirler.',
+      },
+    },
     successors: 'Yeni yöneticiler',
     successorFor: '“%{title}” kapsülünü kim devralsın?',
     soleMember: {

@@ -82,4 +82,5 @@ export const common: Catalogue['common'] = {
     message: 'Bu bağlantı bir yere çıkmıyor. Bir davetse tamamının sende olduğundan emin ol.',
     goHome: 'Ana sayfaya git',
   },
+  quoted: '“%{text}”',
 };

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from '@/components/shell/useStackOptions';
+
+export default function SignedOutLayout(): ReactNode {
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="sign-in" />
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { PhraseScreen as default } from '@/components/account/PhraseScreen';

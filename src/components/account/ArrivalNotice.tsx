@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/kit';
+import { useWasSignedOut } from '@/state/departure';
+import { useT } from '@/state/locale';
+
+/** Why someone who was headed elsewhere finds themselves at sign-in. */
+export function ArrivalNotice(): ReactNode {
+  const t = useT();
+  const wasSignedOut = useWasSignedOut();
+  return wasSignedOut && <Notice tone="info" message={t('account.signIn.sessionEnded')} />;
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Button, showFailure } from '@/components/kit';
+import { forgetPendingPhrase } from '@/services/pendingPhrase';
+import { getClient } from '@/state/client';
+import { leaveOnPurpose } from '@/state/departure';
+import { useT } from '@/state/locale';
+
+/** The way out before this device has keys, when there is nothing yet to warn about. */
+export function LeaveOnboarding(): ReactNode {
+  const t = useT();
+  const client = getClient();
+
+  async function signOut(): Promise<void> {
+    await forgetPendingPhrase(client.adapters.secrets, client.session.account.id);
+    await leaveOnPurpose(() => client.account.signOut());
+  }
+
+  return (
+    <Button
+      variant="plain"
+      label={t('account.signOut.action')}
+      onPress={() => signOut().catch(showFailure)}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Button, FailureNotice, FormField, Sheet, showToast } from '@/components/kit';
+import { displayNameField } from '@/domain/text';
+import { getClient } from '@/state/client';
+import { useT } from '@/state/locale';
+
+import { accountFields } from './fields';
+import { useAccountForm } from './useAccountForm';
+
+const schema = z.object({ displayName: displayNameField });
+
+export function NameSheet({
+  displayName,
+  onClose,
+}: {
+  displayName: string;
+  onClose(): void;
+}): ReactNode {
+  const t = useT();
+  const client = getClient();
+  const { control, submit, isBusy, failure } = useAccountForm(
+    schema,
+    { displayName },
+    async (name) => {
+      await client.account.update(name);
+      showToast(t('account.settings.nameSaved'));
+      onClose();
+    },
+  );
+
+  return (
+    <Sheet
+      title={t('account.settings.changeName')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} isBusy={isBusy} onPress={submit} />}
+    >
+      <FormField control={control} {...accountFields(t).displayName} onSubmitEditing={submit} />
+      <FailureNotice error={failure} />
+    </Sheet>
+  );
+}

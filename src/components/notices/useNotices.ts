@@ -1,0 +1,91 @@
+import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
+
+import { dropWaitingToasts, queueToast, showToast } from '@/components/kit';
+import type { Notice } from '@/domain/api/notices';
+import { isRefusal } from '@/domain/refusals';
+import { notifications } from '@/platform/notifications';
+import type { Client } from '@/services/client';
+import { InboxGateway, type PushGateway } from '@/services/notices/pushGateway';
+import type { Topic } from '@/services/notices/reminders';
+import { getClient } from '@/state/client';
+import { currentLanguage } from '@/state/locale';
+import { notifySystem } from '@/state/systemNotices';
+
+const BEFORE_OPENING = new Set<Notice['type']>(['date_moved', 'fading_soon']);
+
+function placeOf({ type, capsuleId }: Topic): Href {
+  if (type === 'join_requested') return `/capsule/${capsuleId}/people`;
+  return type === 'fading_soon' ? `/capsule/${capsuleId}/review` : `/capsule/${capsuleId}`;
+}
+
+const visit = (topic: Topic): void => router.navigate(placeOf(topic));
+
+function describe({ type, actor, dueAt, at, memoryCount }: Notice, title?: string | null): string {
+  const { t, format } = currentLanguage();
+  if (!title) return t(`notices.unnamed.${type}`);
+  return t(`notices.named.${type}`, {
+    title,
+    name: format.personName(actor),
+    date: format.dateTime(dueAt ?? at),
+    count: memoryCount ?? 1,
+  });
+}
+
+async function toast(client: Client, notice: Notice, isStillWanted: () => boolean): Promise<void> {
+  const capsule = await client.capsules
+    .get(notice.capsuleId)
+    .catch((error: unknown) => (isRefusal(error, 'not_found') ? ('gone' as const) : null));
+  // What was news while a capsule was closed is none once it is open.
+  const isStale =
+    capsule !== 'gone' && capsule?.state === 'open' && BEFORE_OPENING.has(notice.type);
+  if (capsule === 'gone' || isStale || !isStillWanted()) return;
+
+  const message = describe(notice, capsule?.title);
+  const action = { label: currentLanguage().t('notices.open'), onPress: () => visit(notice) };
+  if (notice.type === 'opened') showToast(message, { icon: 'gift', action });
+  else queueToast(`${notice.type}.${notice.capsuleId}`, message, { icon: 'notifications', action });
+}
+
+async function registerDevice(client: Client, gateway: PushGateway): Promise<void> {
+  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
+  await client.api.call('registerDevice', { body: { token: await gateway.register(), platform } });
+}
+
+/** Shows each notice as a toast. While the app is out of sight the system announces it first. */
+export function useNotices(): void {
+  const client = getClient();
+
+  useEffect(() => {
+    const gateway: PushGateway = new InboxGateway(client);
+    const unseen: Notice[] = [];
+    let isListening = true;
+    let showing = Promise.resolve();
+
+    function showUnseen(): void {
+      if (AppState.currentState === 'background') return;
+      for (const notice of unseen.splice(0)) {
+        showing = showing.then(() => toast(client, notice, () => isListening));
+      }
+    }
+
+    // Neither failure loses a notice: the inbox needs no token, and the toast follows regardless.
+    registerDevice(client, gateway).catch(() => undefined);
+    const stopMessages = gateway.onMessage((notice) => {
+      if (AppState.currentState === 'background') notifySystem(notice).catch(() => undefined);
+      unseen.push(notice);
+      showUnseen();
+    });
+    const appState = AppState.addEventListener('change', showUnseen);
+    const stopTaps = notifications.watchTaps(visit);
+
+    return () => {
+      isListening = false;
+      stopMessages();
+      stopTaps();
+      appState.remove();
+      dropWaitingToasts();
+    };
+  }, [client]);
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+
+import { setBackgroundRefresh } from '@/platform/backgroundRefresh';
+import { notifications } from '@/platform/notifications';
+import { useCapsulesQuery } from '@/state/capsuleQueries';
+import { getClient } from '@/state/client';
+import { useLocale } from '@/state/locale';
+import { askToNotify, useNotificationPermission } from '@/state/notificationPermission';
+import { scheduleReminders } from '@/state/systemNotices';
+
+let hasAsked = false;
+
+/** Keeps the phone's scheduled notifications in step with the capsules. */
+export function useReminders(): void {
+  const { data: capsules } = useCapsulesQuery(undefined, { skip: !notifications.canSchedule });
+  const permission = useNotificationPermission();
+  const locale = useLocale();
+  const hasOpeningAhead = capsules?.some(({ state }) => state !== 'open');
+
+  // Asked when there is first something to be told about.
+  useEffect(() => {
+    if (!hasOpeningAhead || permission !== 'undetermined' || hasAsked) return;
+    hasAsked = true;
+    askToNotify().catch(console.warn);
+  }, [hasOpeningAhead, permission]);
+
+  useEffect(() => {
+    if (capsules) scheduleReminders(getClient(), capsules).catch(console.warn);
+  }, [capsules, permission, locale]);
+
+  useEffect(() => {
+    setBackgroundRefresh(true).catch(console.warn);
+    return () => {
+      // Android also unmounts the screens when the app is merely closed.
+      if (getClient().session.state.status === 'ready') return;
+      setBackgroundRefresh(false).catch(console.warn);
+      scheduleReminders(getClient(), []).catch(console.warn);
+    };
+  }, []);
+}

@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, useLayoutEffect } from 'react';
+
+import { Backdrop } from '@/components/kit';
+import { useTrackSession } from '@/state/departure';
+import { useSession } from '@/state/hooks';
+import { setLocale } from '@/state/locale';
+
+import { OfflineBanner } from './OfflineBanner';
+import { useStackOptions } from './useStackOptions';
+
+export function GuardedRoutes(): ReactNode {
+  const { status, account } = useSession();
+  const options = useStackOptions();
+  useTrackSession();
+
+  const accountLocale = account?.locale;
+  useLayoutEffect(() => {
+    if (accountLocale) setLocale(accountLocale);
+  }, [accountLocale]);
+
+  // No guard may judge a link or a reload before the stored session has been read.
+  if (status === 'loading') return <Backdrop />;
+  return (
+    <OfflineBanner>
+      <Stack screenOptions={{ ...options, animation: 'fade' }}>
+        <Stack.Protected guard={status === 'ready'}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'needs_keys' || status === 'needs_restore'}>
+          <Stack.Screen name="(onboarding)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'signed_out'}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </OfflineBanner>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Capsule } from '@/domain/api/capsules';
+import type { Notice } from '@/domain/api/notices';
+import { LIMITS } from '@/domain/limits';
+
+/** What a notification is about. It holds nothing decrypted, because the system stores it. */
+export type Topic = Pick<Notice, 'type' | 'capsuleId'>;
+
+export interface Reminder extends Topic {
+  /** Server time, in epoch milliseconds. */
+  at: number;
+}
+
+type Timeline = Pick<Capsule, 'id' | 'state' | 'role' | 'opensAt' | 'firstFadeAt'>;
+
+/** iOS keeps only the 64 soonest notifications of an app. */
+export const MOST_REMINDERS = 60;
+
+function remindersFor({ id: capsuleId, state, role, opensAt, firstFadeAt }: Timeline): Reminder[] {
+  if (state === 'open') return [];
+  const opening: Reminder = { type: 'opened', capsuleId, at: Date.parse(opensAt) };
+  if (role !== 'owner' || !firstFadeAt) return [opening];
+  const fades = LIMITS.fadeRemindersMs.map((lead): Reminder => ({
+    type: 'fading_soon',
+    capsuleId,
+    at: Date.parse(firstFadeAt) - lead,
+  }));
+  return [...fades, opening];
+}
+
+/** What the device can announce by itself while the app is closed, soonest first. */
+export function planReminders(capsules: readonly Timeline[], now: number): Reminder[] {
+  return capsules
+    .flatMap(remindersFor)
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MOST_REMINDERS);
+}
