@@ -1,2 +1,3 @@
 import '@/platform/globals';
+import '@/state/backgroundTask';
 import 'expo-router/entry';
