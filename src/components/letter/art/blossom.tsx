@@ -1,4 +1,13 @@
-import { Dots, type Leaf, Leaves, type Ornament, type Spot, steps, Stroke } from './shapes';
+import {
+  Dots,
+  type Leaf,
+  Leaves,
+  type Ornament,
+  scatter,
+  type Spot,
+  steps,
+  Stroke,
+} from './shapes';
 
 const BARK = '#6E4C48';
 const PINK = '#EFAFBA';
@@ -55,8 +64,8 @@ export const head: Ornament = {
 };
 
 function fallen(place: number): Leaf {
-  const drift = (place * 0.618) % 1;
-  return [14 + drift ** 1.6 * 320, 44 - ((place * 13) % 30), 8 + (place % 3) * 2, place * 67];
+  const [x, y] = scatter(place);
+  return [14 + x ** 1.6 * 320, 14 + y * 32, 8 + (place % 3) * 2, place * 67];
 }
 
 export const foot: Ornament = {

@@ -1,6 +1,15 @@
 import { Path } from 'react-native-svg';
 
-import { Dots, type Ornament, Sparkles, type Spot, steps, Stroke } from './shapes';
+import {
+  ART_WIDTH,
+  Dots,
+  type Ornament,
+  scatter,
+  Sparkles,
+  type Spot,
+  steps,
+  Stroke,
+} from './shapes';
 
 const COLORS = ['#E9806E', '#F3C362', '#7DB9A6', '#8FA6DE', '#E9A6C0'];
 
@@ -33,9 +42,9 @@ export const head: Ornament = {
 };
 
 /** Falls thicker towards the bottom edge. */
-function scatter(place: number): Spot {
-  const height = ((place * 0.618) % 1) ** 2;
-  return [(place * 83.3 + 12) % 360, 58 - height * 46, 1.8 + (place % 3) * 0.8];
+function fleck(place: number): Spot {
+  const [x, y] = scatter(place);
+  return [x * ART_WIDTH, 60 - y * y * 48, 1.6 + (place % 3) * 0.8];
 }
 
 export const foot: Ornament = {
@@ -43,7 +52,7 @@ export const foot: Ornament = {
   drawing: (
     <>
       {COLORS.map((color, index) => (
-        <Dots key={color} color={color} at={ofColor(55, index).map(scatter)} />
+        <Dots key={color} color={color} at={ofColor(55, index).map(fleck)} />
       ))}
       <Stroke color="#E9806E" width={2} d="M44 44q-8-9 2-10t1-9 5-9" />
       <Stroke color="#7DB9A6" width={2} d="M296 42q11-1 6-9t5-8 5-10" />

@@ -1,6 +1,15 @@
 import { Path } from 'react-native-svg';
 
-import { Dots, type Ornament, Sparkles, type Spot, steps, Stroke } from './shapes';
+import {
+  ART_WIDTH,
+  Dots,
+  type Ornament,
+  scatter,
+  Sparkles,
+  type Spot,
+  steps,
+  Stroke,
+} from './shapes';
 
 const GOLD = '#EBCF8E';
 
@@ -14,12 +23,9 @@ const plough: Spot[] = [
   [150, 28, 2.1],
 ];
 
-// Multiples of two unrelated numbers scatter evenly, and the same way for every reader.
-const dust = steps(34).map((step): Spot => [
-  (step * 137.5 + 9) % 360,
-  5 + ((step * 23.7) % 62),
-  0.5 + (step % 3) * 0.2,
-]);
+const dust = steps(30)
+  .map(scatter)
+  .map(([x, y], place): Spot => [x * ART_WIDTH, 5 + y * 64, 0.45 + (place % 4) * 0.15]);
 
 export const head: Ornament = {
   height: 76,
