@@ -1,1 +1,32 @@
-export const letter = {};
+export const letter = {
+  label: 'Your letter',
+  placeholder: 'Dear future us…',
+  empty: 'Write something first.',
+  overLimit: {
+    one: '%{count} character too many. Nothing was cut: shorten the letter to send it.',
+    other: '%{count} characters too many. Nothing was cut: shorten the letter to send it.',
+  },
+  editorFailed: "The editor couldn't be downloaded. Check your connection; your draft is safe.",
+  formatting: 'Formatting',
+  hideKeyboard: 'Hide the keyboard',
+  format: {
+    bold: 'Bold',
+    italic: 'Italic',
+    underline: 'Underline',
+    heading: 'Heading',
+    subheading: 'Subheading',
+    bullet: 'Bulleted list',
+    numbered: 'Numbered list',
+  },
+  stationery: 'Stationery',
+  paper: {
+    heirloom: 'Heirloom',
+    garden: 'Garden',
+    airmail: 'Airmail',
+    midnight: 'Midnight',
+    seaside: 'Seaside',
+    blossom: 'Blossom',
+    confetti: 'Confetti',
+    trail: 'Trail',
+  },
+};

@@ -1,1 +1,46 @@
-export const queue = {};
+export const queue = {
+  title: 'Outbox',
+  emptyTitle: 'Everything is delivered',
+  emptyMessage: 'Memories wait here, encrypted, until they have reached their capsule.',
+  onTheWay: 'On the way',
+  unsentEdits: 'Unsent edits',
+  banner: {
+    sending: {
+      one: 'Sending %{count} memory',
+      other: 'Sending %{count} memories',
+    },
+    waiting: {
+      one: '%{count} memory waiting to be sent',
+      other: '%{count} memories waiting to be sent',
+    },
+    undelivered: {
+      one: '%{count} memory was not delivered',
+      other: '%{count} memories were not delivered',
+    },
+    decide: 'Choose what happens next',
+  },
+  status: {
+    queued: 'Queued',
+    offline: 'Waiting for a connection',
+    retrying: 'Will try again by itself',
+    sending: 'Sending',
+    undelivered: 'Not delivered',
+    damaged: 'Damaged record',
+  },
+  damaged:
+    "This memory's record on this device is damaged, so it can't be sent. Your other memories are not affected.",
+  removedFromCapsule: 'You are no longer a member of that capsule, or it was deleted.',
+  progress: '%{sent} of %{total}',
+  safe: 'It is safe on this device, encrypted, until it has arrived.',
+  retry: 'Retry now',
+  cancel: 'Cancel upload',
+  cancelTitle: 'Cancel this upload?',
+  discardTitle: 'Discard this memory?',
+  discardMessage: "It hasn't reached a capsule, and it will be deleted from the app for good.",
+  keep: 'Keep it',
+  save: 'Save to device',
+  redirect: 'Send to another capsule',
+  redirectAll: 'Send all %{count} to another capsule',
+  noOtherCapsule: 'No other capsule takes this from you right now.',
+  redirected: 'On its way to “%{title}”',
+};

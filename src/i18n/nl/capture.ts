@@ -1,3 +1,106 @@
 import type { Catalogue } from '../catalogue';
 
-export const capture: Catalogue['capture'] = {};
+export const capture: Catalogue['capture'] = {
+  title: 'Herinnering toevoegen',
+  kindLabel: 'Soort herinnering',
+  kind: {
+    photo: 'Foto',
+    video: 'Video',
+    voice: 'Spraak',
+    letter: 'Brief',
+  },
+  addingTo: 'Toevoegen aan %{title}',
+  opens: 'Gaat open op %{date}',
+  chooseCapsule: 'Kies een capsule',
+  untitled: 'Capsule',
+  noCapsule: {
+    title: 'Geen capsule verzamelt nu',
+    message:
+      'Herinneringen gaan in een capsule die nog verzamelt en waarin je beheerder of bijdrager bent.',
+    draftKept: 'Je concept blijft op dit apparaat bewaard.',
+    create: 'Capsule maken',
+    join: 'Meedoen met een uitnodiging',
+  },
+  details: {
+    caption: 'Bijschrift',
+    captionPlaceholder: 'Wat moet iedereen onthouden?',
+    date: 'Datum',
+    ownDates: 'Laat je dit leeg, dan houdt elke foto zijn eigen opnamedag.',
+    defaultDate: 'Laat leeg voor %{date}.',
+    badDate: 'Vul een bestaande datum in.',
+    place: 'Plaats',
+    placePlaceholder: 'De tuin van oma',
+    people: 'Wie erbij is',
+    findPerson: 'Iemand zoeken',
+    tooManyPeople: 'Kies hoogstens %{count} personen.',
+    forAll: "Voor alle %{count} foto's",
+  },
+  surprise: {
+    toggle: 'Maak er een verrassing van',
+    detail: 'Tot de opening voor iedereen verborgen, ook voor andere beheerders.',
+    ownersOnly:
+      'Alleen een beheerder kan een verrassing toevoegen. In deze capsule zien de beheerders dit bij het beoordelen.',
+    preview: 'Verrassing bekijken',
+    title: 'Je verrassing',
+    message: 'Niemand anders kan een verrassing beoordelen, dus dat doe je hier zelf.',
+    approveAndAdd: 'Goedkeuren en toevoegen',
+    approveAndSave: 'Goedkeuren en opslaan',
+  },
+  add: 'Aan capsule toevoegen',
+  preparing: "Foto's voorbereiden…",
+  added: {
+    one: 'Herinnering toegevoegd',
+    other: '%{count} herinneringen toegevoegd',
+  },
+  notAdded: 'Niet toegevoegd. Je concept is bewaard.',
+  draft: {
+    saved: 'Concept op dit apparaat opgeslagen',
+    saving: 'Concept opslaan…',
+    notSaved: 'Je concept is er nog, maar is niet opgeslagen. Houd de app open.',
+    discard: 'Concept weggooien',
+    discardTitle: 'Dit concept weggooien?',
+    discardMessage: 'Wat je hier hebt geschreven of opgenomen, is daarna weg.',
+    otherCapsule: 'Je bent dit concept begonnen voor ‘%{title}’.',
+    switchBack: 'Naar die capsule',
+    replaceTitle: 'Deze opname weggooien?',
+    replaceMessage: 'Ze wordt uit het concept verwijderd, zodat je opnieuw kunt beginnen.',
+  },
+  strip: {
+    count: {
+      one: '%{count} foto',
+      other: "%{count} foto's",
+    },
+    hint: 'Tik voor eigen gegevens',
+    photo: 'Foto %{place} van %{total}',
+    remove: 'Foto %{place} verwijderen',
+    removed: 'Foto verwijderd',
+    previous: 'Vorige foto',
+    next: 'Volgende foto',
+    ownDetails: 'Eigen gegevens',
+    onlyThis: 'Wat je hier wijzigt, geldt alleen voor deze foto.',
+    useShared: 'Gedeelde gegevens gebruiken',
+  },
+  repeat: {
+    badge: 'Al toegevoegd',
+    title: {
+      one: 'Je hebt deze foto al toegevoegd',
+      other: "Je hebt deze %{count} foto's al toegevoegd",
+    },
+    message: 'Dezelfde foto zit al in deze capsule, is onderweg of staat eerder in deze selectie.',
+    skip: 'Dubbele overslaan',
+    addAnyway: 'Toch toevoegen',
+    nothingNew: 'Niets nieuws om toe te voegen',
+  },
+  edit: {
+    letterTitle: 'Brief bewerken',
+    detailsTitle: 'Gegevens bewerken',
+    warning:
+      'Na het opslaan staat deze herinnering weer in afwachting: een beheerder beoordeelt haar opnieuw en de %{count} dagen beginnen van voren af aan.',
+    save: 'Wijzigingen opslaan',
+    saved: 'Wijzigingen opgeslagen',
+    notSaved: 'Niet verstuurd. Je wijzigingen blijven op dit apparaat.',
+    changedElsewhere:
+      'Deze herinnering is intussen op een ander apparaat bewerkt. Opslaan vervangt die versie.',
+    asNewLetter: 'Als nieuwe brief bewaren',
+  },
+};

@@ -57,7 +57,6 @@ export function EnrichedLetterInput({
   minHeight,
   onChange,
   onFormatsChange,
-  onFocusChange,
   onPasteImages,
 }: Props): ReactNode {
   const editor = useRef<EnrichedTextInputInstance>(null);
@@ -120,9 +119,7 @@ export function EnrichedLetterInput({
       }}
       onFocus={() => {
         session.current.wasFocused = true;
-        onFocusChange(true);
       }}
-      onBlur={() => onFocusChange(false)}
       onPasteImages={onPasteImages}
     />
   );

@@ -35,5 +35,4 @@ export interface LetterInputProps {
   minHeight: number;
   onChange(letter: LetterDocument): void;
   onFormatsChange(states: FormatStates): void;
-  onFocusChange(isFocused: boolean): void;
 }

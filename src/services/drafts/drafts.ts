@@ -1,0 +1,157 @@
+import { EventEmitter } from 'eventemitter3';
+
+import type { Identity } from '@/crypto/identity';
+import { MEMORY_KINDS, type MemoryKind } from '@/domain/model';
+import { Refusal } from '@/domain/refusals';
+
+import type { Client } from '../client';
+import type { PreparedMemory } from '../preparedMemory';
+import type { StagedMemory } from '../queue/staging';
+import { hasWriting } from './draft';
+import { type DraftShelf, SavedDraft } from './savedDraft';
+
+const NEW_FOLDER = 'drafts/new';
+const EDITS_FOLDER = 'drafts/edits';
+
+/** One person's unsent work on this device. It outlives any screen, as a recording may end after one closes. */
+export class Drafts extends EventEmitter<{ changed: [] }> {
+  /** Photos, clips and recordings that are encrypted but not yet added, oldest first. */
+  items: StagedMemory[] = [];
+  isLoaded = false;
+  private readonly saved = new Map<string, SavedDraft>();
+  private readonly setAside = new Set<string>();
+  private readonly shelf: DraftShelf;
+
+  constructor(private readonly client: Client) {
+    super();
+    const { session, vault } = client;
+    const { userId } = session.identity;
+    // A write that was waiting while another person signed in must not land in their vault.
+    const change = async (work: () => Promise<void>): Promise<void> => {
+      if (session.identity.userId !== userId) throw new Refusal('signed_out');
+      await work();
+      this.tellOtherTabs();
+    };
+    this.shelf = {
+      read: (name, schema) => vault.read(name, schema),
+      write: (name, value) => change(() => vault.write(name, value)),
+      remove: (name) => change(() => vault.remove(name)),
+    };
+  }
+
+  of(kind: MemoryKind): SavedDraft {
+    return this.named(`${NEW_FOLDER}/${kind}`);
+  }
+
+  editOf(memoryId: string): SavedDraft {
+    return this.named(`${EDITS_FOLDER}/${memoryId}`);
+  }
+
+  editedMemoryIds(): Promise<string[]> {
+    return this.client.vault.list(EDITS_FOLDER);
+  }
+
+  itemsOf(kind: MemoryKind): StagedMemory[] {
+    return this.items.filter(({ content }) => content.kind === kind);
+  }
+
+  hasContent(kind: MemoryKind): boolean {
+    const { value } = this.of(kind);
+    return this.itemsOf(kind).length > 0 || (value !== null && hasWriting(value));
+  }
+
+  /** The kind of the draft that was worked on last. */
+  latestKind(): MemoryKind | undefined {
+    const touchedAt = (kind: MemoryKind): number =>
+      Math.max(this.of(kind).savedAt, this.itemsOf(kind).at(-1)?.stagedAt ?? 0);
+    const begun = MEMORY_KINDS.filter((kind) => this.hasContent(kind));
+    return begun.sort((a, b) => touchedAt(b) - touchedAt(a))[0];
+  }
+
+  /** Reads the disk, where an earlier run or another tab may have left something. */
+  async load(): Promise<void> {
+    const drafts = new Set([...MEMORY_KINDS.map((kind) => this.of(kind)), ...this.saved.values()]);
+    await Promise.all([this.loadItems(), ...[...drafts].map((draft) => draft.load())]);
+    this.isLoaded = true;
+    this.emit('changed');
+  }
+
+  async flush(): Promise<void> {
+    await Promise.all([...this.saved.values()].map((draft) => draft.flush()));
+  }
+
+  async stage(prepared: PreparedMemory, fileName?: string): Promise<void> {
+    this.show(await this.client.staging.stage(prepared, fileName));
+    this.tellOtherTabs();
+  }
+
+  async remove(memoryIds: string[]): Promise<void> {
+    this.forget(memoryIds);
+    await Promise.all(memoryIds.map((memoryId) => this.client.staging.discard(memoryId)));
+    this.tellOtherTabs();
+  }
+
+  /** Takes an item out of the draft and deletes it after a while. Returns what undoes that. */
+  removeSoon(item: StagedMemory, graceMs: number): () => void {
+    this.setAside.add(item.memoryId);
+    this.forget([item.memoryId]);
+    // If the deletion fails the item is back after a restart, which loses nothing.
+    const timer = setTimeout(() => this.remove([item.memoryId]).catch(() => {}), graceMs);
+    return () => {
+      clearTimeout(timer);
+      this.setAside.delete(item.memoryId);
+      this.show(item);
+    };
+  }
+
+  /** For items that have moved on to the queue. */
+  forget(memoryIds: string[]): void {
+    this.setItems(this.items.filter(({ memoryId }) => !memoryIds.includes(memoryId)));
+  }
+
+  async discard(kind: MemoryKind): Promise<void> {
+    await this.remove(this.itemsOf(kind).map(({ memoryId }) => memoryId));
+    await this.of(kind).replace(null);
+  }
+
+  private async loadItems(): Promise<void> {
+    const before = this.items;
+    const staged = await this.client.staging.list();
+    if (this.items !== before) return this.loadItems();
+    this.setItems(staged.filter(({ memoryId }) => !this.setAside.has(memoryId)));
+  }
+
+  private show(item: StagedMemory): void {
+    const others = this.items.filter(({ memoryId }) => memoryId !== item.memoryId);
+    this.setItems([...others, item].sort((a, b) => a.stagedAt - b.stagedAt));
+  }
+
+  private setItems(items: StagedMemory[]): void {
+    // A letter is staged only for the moment of sending; until it is queued its draft holds it.
+    this.items = items.filter(({ content }) => content.kind !== 'letter');
+    this.emit('changed');
+  }
+
+  private named(name: string): SavedDraft {
+    const known = this.saved.get(name);
+    if (known) return known;
+    const draft = new SavedDraft(this.shelf, name).on('changed', () => this.emit('changed'));
+    this.saved.set(name, draft);
+    return draft;
+  }
+
+  /** Drafts are the head of the queue, and share its topic. */
+  private tellOtherTabs(): void {
+    this.client.adapters.tabs.announce('queue');
+  }
+}
+
+const draftsByIdentity = new WeakMap<Identity, Drafts>();
+
+/** The signed-in person's drafts, which leave memory with their keys. */
+export function draftsOf(client: Client): Drafts {
+  const { identity } = client.session;
+  const drafts = draftsByIdentity.get(identity) ?? new Drafts(client);
+  draftsByIdentity.set(identity, drafts);
+  return drafts;
+}

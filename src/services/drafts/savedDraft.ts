@@ -1,0 +1,118 @@
+import { EventEmitter } from 'eventemitter3';
+import { z } from 'zod';
+
+import { DecryptionError } from '@/crypto/errors';
+
+import { failureCode, type FailureCode } from '../problems';
+import type { Vault } from '../vault';
+import { type Draft, draft } from './draft';
+
+/** Typing is written at once, and then no more often than this. */
+const WRITE_GAP_MS = 300;
+
+const record = z.object({ savedAt: z.number(), draft });
+
+export type DraftShelf = Pick<Vault, 'read' | 'write' | 'remove'>;
+
+export interface SaveState {
+  isSaving: boolean;
+  /** Why the last write failed. The draft is then held in memory only. */
+  failure: FailureCode | null;
+  /** Rises when the draft is replaced from outside the form: by another tab, or by clearing it. */
+  generation: number;
+}
+
+/** One draft, which writes itself to the vault as it changes. */
+export class SavedDraft extends EventEmitter<{ changed: [] }> {
+  /** Null until something is typed. */
+  value: Draft | null = null;
+  savedAt = 0;
+  state: SaveState = { isSaving: false, failure: null, generation: 0 };
+  private isAhead = false;
+  private writing: Promise<void> | null = null;
+  private endGap = (): void => {};
+  private isHurried = false;
+
+  constructor(
+    private readonly shelf: DraftShelf,
+    private readonly name: string,
+  ) {
+    super();
+  }
+
+  /** Takes what is on disk, unless something newer is waiting to be written. */
+  async load(): Promise<void> {
+    if (this.isAhead || this.writing) return;
+    const before = this.value;
+    const stored = await this.shelf.read(this.name, record).catch((error: unknown) => {
+      if (error instanceof DecryptionError) return null;
+      throw error;
+    });
+    const value = stored?.draft ?? null;
+    if (this.value !== before || isSameDraft(value, before)) return;
+    this.value = value;
+    this.savedAt = stored?.savedAt ?? 0;
+    this.setState({ generation: this.state.generation + 1 });
+  }
+
+  /** Keeps a copy, since a form changes its values in place. */
+  update(value: Draft | null): void {
+    if (isSameDraft(value, this.value)) return;
+    this.value = value && draft.parse(value);
+    this.isAhead = true;
+    this.writing ??= this.writeWhileAhead();
+    this.emit('changed');
+  }
+
+  replace(value: Draft | null): Promise<void> {
+    this.update(value);
+    this.setState({ generation: this.state.generation + 1 });
+    return this.flush();
+  }
+
+  /** Writes without delay, also after a failure. Whether that worked is in `state`. */
+  async flush(): Promise<void> {
+    if (this.isAhead) this.writing ??= this.writeWhileAhead();
+    this.isHurried = true;
+    this.endGap();
+    await this.writing;
+    this.isHurried = false;
+  }
+
+  private async writeWhileAhead(): Promise<void> {
+    this.setState({ isSaving: true });
+    let failure: FailureCode | null = null;
+    while (this.isAhead && !failure) {
+      this.isAhead = false;
+      failure = await this.write().then(() => null, failureCode);
+      if (failure) this.isAhead = true;
+      else if (!this.isHurried) await this.gap();
+    }
+    this.writing = null;
+    this.setState({ isSaving: false, failure });
+  }
+
+  private write(): Promise<void> {
+    this.savedAt = Date.now();
+    if (!this.value) return this.shelf.remove(this.name);
+    return this.shelf.write(this.name, { savedAt: this.savedAt, draft: this.value });
+  }
+
+  private gap(): Promise<void> {
+    return new Promise((resolve) => {
+      this.endGap = resolve;
+      setTimeout(resolve, WRITE_GAP_MS);
+    });
+  }
+
+  private setState(changes: Partial<SaveState>): void {
+    this.state = { ...this.state, ...changes };
+    this.emit('changed');
+  }
+}
+
+/** Compared as parsed, which puts the keys in one order. */
+export function isSameDraft(one: Draft | null, other: Draft | null): boolean {
+  const [a, b] = [one, other].map((value) => JSON.stringify(value && draft.parse(value)));
+  return a === b;
+}
