@@ -38,13 +38,13 @@ export const capture: Catalogue['capture'] = {
   surprise: {
     toggle: 'Als Überraschung',
     detail: 'Bis zur Öffnung vor allen verborgen, auch vor anderen Gastgebern.',
-    ownersOnly:
-      'Nur Gastgeber können Überraschungen hinzufügen. In dieser Kapsel sehen die Gastgeber dies beim Prüfen.',
     preview: 'Überraschung ansehen',
     title: 'Deine Überraschung',
     message: 'Niemand sonst kann eine Überraschung prüfen. Dieser Blick ist also ihre Prüfung.',
     approveAndAdd: 'Annehmen und hinzufügen',
     approveAndSave: 'Annehmen und speichern',
+    ownersOnly:
+      'Nur Gastgeber können Überraschungen hinzufügen. Schalte sie aus oder wähle eine andere Kapsel.',
   },
   add: 'In die Kapsel legen',
   preparing: 'Fotos werden vorbereitet …',
@@ -64,6 +64,8 @@ export const capture: Catalogue['capture'] = {
     switchBack: 'Zu dieser Kapsel wechseln',
     replaceTitle: 'Diese Aufnahme verwerfen?',
     replaceMessage: 'Sie wird aus dem Entwurf entfernt, damit du neu anfangen kannst.',
+    closedCapsule:
+      'Du hast diesen Entwurf für eine Kapsel begonnen, die ihn nicht mehr annimmt. Prüfe vor dem Hinzufügen die Kapsel oben.',
   },
   strip: {
     count: {
@@ -79,6 +81,7 @@ export const capture: Catalogue['capture'] = {
     ownDetails: 'Eigene Angaben',
     onlyThis: 'Was du hier änderst, gilt nur für dieses Foto.',
     useShared: 'Gemeinsame Angaben verwenden',
+    open: 'Foto %{place}',
   },
   repeat: {
     badge: 'Schon dabei',

@@ -36,13 +36,12 @@ export const capture = {
   surprise: {
     toggle: 'Make it a surprise',
     detail: 'Hidden from everyone, other owners too, until the opening.',
-    ownersOnly:
-      'Only an owner can add a surprise. In this capsule its owners will see this when they review it.',
     preview: 'Preview surprise',
     title: 'Your surprise',
     message: 'Nobody else can review a surprise, so this look is its review.',
     approveAndAdd: 'Approve and add',
     approveAndSave: 'Approve and save',
+    ownersOnly: 'Only an owner can add a surprise. Turn it off, or choose another capsule.',
   },
   add: 'Add to capsule',
   preparing: 'Preparing photos…',
@@ -62,6 +61,8 @@ export const capture = {
     switchBack: 'Switch to that capsule',
     replaceTitle: 'Discard this recording?',
     replaceMessage: 'It will be removed from the draft so that you can start again.',
+    closedCapsule:
+      'You began this draft for a capsule that no longer takes it. Check the capsule above before you add it.',
   },
   strip: {
     count: {
@@ -77,6 +78,7 @@ export const capture = {
     ownDetails: 'Own details',
     onlyThis: 'What you change here is for this photo only.',
     useShared: 'Use the details of the batch',
+    open: 'Photo %{place}',
   },
   repeat: {
     badge: 'Already added',

@@ -38,13 +38,12 @@ export const capture: Catalogue['capture'] = {
   surprise: {
     toggle: 'Que sea una sorpresa',
     detail: 'Oculto para todos, también para los demás responsables, hasta la apertura.',
-    ownersOnly:
-      'Solo un responsable puede añadir sorpresas. En esta cápsula, sus responsables lo verán al revisarlo.',
     preview: 'Ver la sorpresa',
     title: 'Tu sorpresa',
     message: 'Nadie más puede revisar una sorpresa, así que la revisas tú aquí.',
     approveAndAdd: 'Aprobar y añadir',
     approveAndSave: 'Aprobar y guardar',
+    ownersOnly: 'Solo un responsable puede añadir sorpresas. Desactívala o elige otra cápsula.',
   },
   add: 'Añadir a la cápsula',
   preparing: 'Preparando las fotos…',
@@ -64,6 +63,8 @@ export const capture: Catalogue['capture'] = {
     switchBack: 'Cambiar a esa cápsula',
     replaceTitle: '¿Borrar esta grabación?',
     replaceMessage: 'Se quitará del borrador para que puedas empezar de nuevo.',
+    closedCapsule:
+      'Empezaste este borrador para una cápsula que ya no lo admite. Revisa la cápsula de arriba antes de añadirlo.',
   },
   strip: {
     count: {
@@ -79,6 +80,7 @@ export const capture: Catalogue['capture'] = {
     ownDetails: 'Con detalles',
     onlyThis: 'Lo que cambies aquí es solo para esta foto.',
     useShared: 'Usar los detalles comunes',
+    open: 'Foto %{place}',
   },
   repeat: {
     badge: 'Ya añadida',

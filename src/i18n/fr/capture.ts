@@ -38,13 +38,13 @@ export const capture: Catalogue['capture'] = {
   surprise: {
     toggle: 'En faire une surprise',
     detail: "Caché de tous, même des autres responsables, jusqu'à l'ouverture.",
-    ownersOnly:
-      "Seul un responsable peut ajouter une surprise. Dans cette capsule, les responsables le verront en l'examinant.",
     preview: 'Voir la surprise',
     title: 'Ta surprise',
     message: "Personne d'autre ne peut examiner une surprise : c'est ici que tu le fais.",
     approveAndAdd: 'Approuver et ajouter',
     approveAndSave: 'Approuver et enregistrer',
+    ownersOnly:
+      'Seul un responsable peut ajouter une surprise. Désactive-la ou choisis une autre capsule.',
   },
   add: 'Ajouter à la capsule',
   preparing: 'Préparation des photos…',
@@ -64,6 +64,8 @@ export const capture: Catalogue['capture'] = {
     switchBack: 'Passer à cette capsule',
     replaceTitle: 'Supprimer cet enregistrement ?',
     replaceMessage: 'Il sera retiré du brouillon pour que tu puisses recommencer.',
+    closedCapsule:
+      "Tu as commencé ce brouillon pour une capsule qui ne l'accepte plus. Vérifie la capsule ci-dessus avant de l'ajouter.",
   },
   strip: {
     count: {
@@ -79,6 +81,7 @@ export const capture: Catalogue['capture'] = {
     ownDetails: 'Détails à part',
     onlyThis: 'Ce que tu modifies ici ne vaut que pour cette photo.',
     useShared: 'Utiliser les détails communs',
+    open: 'Photo %{place}',
   },
   repeat: {
     badge: 'Déjà ajoutée',

@@ -38,13 +38,13 @@ export const capture: Catalogue['capture'] = {
   surprise: {
     toggle: 'Maak er een verrassing van',
     detail: 'Tot de opening voor iedereen verborgen, ook voor andere beheerders.',
-    ownersOnly:
-      'Alleen een beheerder kan een verrassing toevoegen. In deze capsule zien de beheerders dit bij het beoordelen.',
     preview: 'Verrassing bekijken',
     title: 'Je verrassing',
     message: 'Niemand anders kan een verrassing beoordelen, dus dat doe je hier zelf.',
     approveAndAdd: 'Goedkeuren en toevoegen',
     approveAndSave: 'Goedkeuren en opslaan',
+    ownersOnly:
+      'Alleen een beheerder kan een verrassing toevoegen. Zet dit uit of kies een andere capsule.',
   },
   add: 'Aan capsule toevoegen',
   preparing: "Foto's voorbereiden…",
@@ -64,6 +64,8 @@ export const capture: Catalogue['capture'] = {
     switchBack: 'Naar die capsule',
     replaceTitle: 'Deze opname weggooien?',
     replaceMessage: 'Ze wordt uit het concept verwijderd, zodat je opnieuw kunt beginnen.',
+    closedCapsule:
+      'Je bent dit concept begonnen voor een capsule die het niet meer aanneemt. Controleer de capsule hierboven voor je het toevoegt.',
   },
   strip: {
     count: {
@@ -79,6 +81,7 @@ export const capture: Catalogue['capture'] = {
     ownDetails: 'Eigen gegevens',
     onlyThis: 'Wat je hier wijzigt, geldt alleen voor deze foto.',
     useShared: 'Gedeelde gegevens gebruiken',
+    open: 'Foto %{place}',
   },
   repeat: {
     badge: 'Al toegevoegd',

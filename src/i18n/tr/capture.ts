@@ -37,13 +37,13 @@ export const capture: Catalogue['capture'] = {
   surprise: {
     toggle: 'Sürpriz yap',
     detail: 'Açılışa kadar diğer yöneticiler dahil herkesten gizli kalır.',
-    ownersOnly:
-      'Yalnızca yöneticiler sürpriz ekleyebilir. Bu kapsülde yöneticiler bunu incelerken görecek.',
     preview: 'Sürprizi önizle',
     title: 'Sürprizin',
     message: 'Bir sürprizi senden başkası inceleyemez; incelemesi bu önizlemedir.',
     approveAndAdd: 'Onayla ve ekle',
     approveAndSave: 'Onayla ve kaydet',
+    ownersOnly:
+      'Yalnızca yöneticiler sürpriz ekleyebilir. Sürprizi kapat ya da başka bir kapsül seç.',
   },
   add: 'Kapsüle ekle',
   preparing: 'Fotoğraflar hazırlanıyor…',
@@ -63,6 +63,8 @@ export const capture: Catalogue['capture'] = {
     switchBack: 'O kapsüle geç',
     replaceTitle: 'Bu kayıt silinsin mi?',
     replaceMessage: 'Baştan başlayabilmen için taslaktan kaldırılacak.',
+    closedCapsule:
+      'Bu taslağa, artık ekleme yapamadığın bir kapsül için başlamıştın. Eklemeden önce yukarıdaki kapsülü kontrol et.',
   },
   strip: {
     count: {
@@ -78,6 +80,7 @@ export const capture: Catalogue['capture'] = {
     ownDetails: 'Kendine özel',
     onlyThis: 'Buradaki değişiklikler yalnızca bu fotoğraf içindir.',
     useShared: 'Ortak ayrıntıları kullan',
+    open: '%{place}. fotoğraf',
   },
   repeat: {
     badge: 'Zaten ekli',

@@ -68,7 +68,7 @@ export function EnrichedLetterInput({
   useEffect(() => () => clearTimeout(tidying.current), []);
   useImperativeHandle(ref, () => ({
     toggle: (format) => editor.current?.[FORMATS[format].command](),
-    focus: () => editor.current?.focus(),
+    blur: () => editor.current?.blur(),
   }));
 
   function read(editorHtml: string): void {

@@ -10,7 +10,7 @@ export type FormatStates = Record<Format, 'on' | 'off' | 'blocked'>;
 
 export interface LetterInputHandle {
   toggle(format: Format): void;
-  focus(): void;
+  blur(): void;
 }
 
 export interface Lettering {

@@ -13,11 +13,14 @@ import { type DraftShelf, SavedDraft } from './savedDraft';
 const NEW_FOLDER = 'drafts/new';
 const EDITS_FOLDER = 'drafts/edits';
 
+export function itemsOfKind(items: StagedMemory[], kind: MemoryKind): StagedMemory[] {
+  return items.filter(({ content }) => content.kind === kind);
+}
+
 /** One person's unsent work on this device. It outlives any screen, as a recording may end after one closes. */
 export class Drafts extends EventEmitter<{ changed: [] }> {
   /** Photos, clips and recordings that are encrypted but not yet added, oldest first. */
   items: StagedMemory[] = [];
-  isLoaded = false;
   private readonly saved = new Map<string, SavedDraft>();
   private readonly setAside = new Set<string>();
   private readonly shelf: DraftShelf;
@@ -52,7 +55,7 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   }
 
   itemsOf(kind: MemoryKind): StagedMemory[] {
-    return this.items.filter(({ content }) => content.kind === kind);
+    return itemsOfKind(this.items, kind);
   }
 
   hasContent(kind: MemoryKind): boolean {
@@ -72,8 +75,6 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   async load(): Promise<void> {
     const drafts = new Set([...MEMORY_KINDS.map((kind) => this.of(kind)), ...this.saved.values()]);
     await Promise.all([this.loadItems(), ...[...drafts].map((draft) => draft.load())]);
-    this.isLoaded = true;
-    this.emit('changed');
   }
 
   async flush(): Promise<void> {

@@ -1,0 +1,173 @@
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, Glass, Notice, Screen, Text } from '@/components/kit';
+import { useLetterTools } from '@/components/letter/useLetterTools';
+import { PhotoCapture } from '@/components/photo/PhotoCapture';
+import { LIMITS } from '@/domain/limits';
+import type { MemoryKind } from '@/domain/model';
+import { whyNotAdd } from '@/domain/rules/memory';
+import type { OpenedCapsule } from '@/services/capsules';
+import { BLANK_DRAFT, type Draft, notesAsTyped, sendableNotes } from '@/services/drafts/draft';
+import { itemsOfKind } from '@/services/drafts/drafts';
+import { outgoingOf, today } from '@/services/drafts/sending';
+import type { PreparedMemory } from '@/services/preparedMemory';
+import { failureCode } from '@/services/problems';
+import type { StagedMemory } from '@/services/queue/staging';
+import { useClient } from '@/state/client';
+import { useT } from '@/state/locale';
+
+import { CapsuleSwitcher } from './CapsuleSwitcher';
+import { DiscardDraft } from './DiscardDraft';
+import { DraftFooter } from './DraftFooter';
+import { DraftOrigin } from './DraftOrigin';
+import { KindTabs } from './KindTabs';
+import { LetterField } from './LetterField';
+import { NotesFields } from './NotesFields';
+import { PhotoBatch } from './PhotoBatch';
+import { Recordings } from './Recordings';
+import { SendingSheet } from './SendingSheet';
+import { SurpriseToggle } from './SurpriseToggle';
+import { useDraftForm } from './useDraftForm';
+import { useDrafts, useFromDrafts } from './useDrafts';
+import { useMembers } from './useMembers';
+import { useRepeats } from './useRepeats';
+import { useSending } from './useSending';
+
+interface Props {
+  capsule: OpenedCapsule;
+  capsules: readonly OpenedCapsule[];
+  onSwitch(capsuleId: string): void;
+}
+
+/** The Add Memory form. Each kind has a draft of its own, so changing tabs loses nothing. */
+export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
+  const t = useT();
+  const client = useClient();
+  const drafts = useDrafts();
+  const [kind, setKind] = useState<MemoryKind>(() => drafts.latestKind() ?? 'photo');
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [keepsPhotoTab, setKeepsPhotoTab] = useState(false);
+  const [openPhotoId, setOpenPhotoId] = useState<string>();
+  const scroller = useRef<ScrollView>(null);
+
+  const saved = drafts.of(kind);
+  const form = useDraftForm(kind, saved, BLANK_DRAFT);
+  const { control, setValue } = form;
+  const generation = useFromDrafts(() => saved.state.generation);
+  const hasContent = useFromDrafts(() => drafts.hasContent(kind));
+  const allItems = useFromDrafts(() => drafts.items);
+  const photos = useMemo(() => itemsOfKind(allItems, 'photo'), [allItems]);
+  const items = itemsOfKind(allItems, kind);
+  const isSurprise = useWatch({ control, name: 'isSurprise' });
+
+  const { people, withKnownPeople } = useMembers(capsule);
+  const { repeatIds, settledRepeatIds } = useRepeats(capsule.id, photos);
+  const letterTools = useLetterTools();
+  const flow = useSending();
+
+  const stage = useCallback(
+    (prepared: PreparedMemory, fileName?: string) => drafts.stage(prepared, fileName),
+    [drafts],
+  );
+  const switchCapsule = useCallback(
+    (capsuleId: string) => {
+      if (hasContent) setValue('capsuleId', capsuleId);
+      onSwitch(capsuleId);
+    },
+    [hasContent, onSwitch, setValue],
+  );
+
+  function switchKind(next: MemoryKind): void {
+    // Photos left to finish behind another tab keep their messages until they are seen.
+    if (kind === 'photo') setKeepsPhotoTab(isPreparing);
+    flow.clearError();
+    setKind(next);
+  }
+
+  async function submit(draft: Draft): Promise<void> {
+    const faulty = items.find(
+      ({ memoryId }) => !sendableNotes.safeParse(notesAsTyped(draft, memoryId)).success,
+    );
+    if (faulty) return setOpenPhotoId(faulty.memoryId);
+    if (whyNotAdd(capsule, draft.isSurprise)) return scroller.current?.scrollToEnd();
+    const memories = outgoingOf(client, kind, draft).map(withKnownPeople);
+    flow.begin(
+      { kind, capsuleId: capsule.id, isSurprise: draft.isSurprise, memories, skippedIds: [] },
+      kind === 'photo' ? await settledRepeatIds() : [],
+    );
+  }
+
+  const isWaitingForPhotos = kind === 'photo' && isPreparing;
+  const addLabel = t(isSurprise ? 'capture.surprise.preview' : 'capture.add');
+  const footer = (
+    <DraftFooter
+      control={control}
+      saved={saved}
+      hasContent={hasContent}
+      letterTools={kind === 'letter' ? letterTools : undefined}
+    >
+      {flow.error ? (
+        <Notice tone="danger" title={t('capture.notAdded')} message={t(`failures.${failureCode(flow.error)}`)} />
+      ) : null}
+      {(kind === 'letter' || items.length > 0 || isWaitingForPhotos) && (
+        <Button
+          label={isWaitingForPhotos ? t('capture.preparing') : addLabel}
+          isDisabled={isWaitingForPhotos}
+          isBusy={flow.isSending}
+          onPress={() => void form.handleSubmit(submit)()}
+          testID="add-to-capsule"
+        />
+      )}
+    </DraftFooter>
+  );
+
+  return (
+    <Screen
+      back
+      title={t('capture.title')}
+      tools={hasContent && !isWaitingForPhotos && <DiscardDraft onDiscard={() => drafts.discard(kind)} />}
+      scrollRef={scroller}
+      footer={footer}
+    >
+      <CapsuleSwitcher capsules={capsules} capsule={capsule} onChange={switchCapsule} />
+      <DraftOrigin {...{ form, saved, hasContent, capsule, capsules }} onSwitch={onSwitch} />
+      <KindTabs kind={kind} onChange={switchKind} />
+
+      {kind === 'photo' && photos.length > 0 && (
+        <PhotoBatch {...{ form, photos, repeatIds, people }} openId={openPhotoId} onOpen={setOpenPhotoId} />
+      )}
+      {(kind === 'photo' || keepsPhotoTab) && (
+        <View style={kind !== 'photo' && styles.hidden}>
+          <PhotoCapture room={LIMITS.photosPerBatch - photos.length} onPrepared={stage} onBusyChange={setIsPreparing} />
+        </View>
+      )}
+      {(kind === 'video' || kind === 'voice') && (
+        <Recordings key={kind} kind={kind} items={items} isActive={!flow.question} onPrepared={stage} />
+      )}
+      {kind === 'letter' && (
+        <LetterField key={generation} control={control} initialLetter={saved.value?.letter ?? []} tools={letterTools} />
+      )}
+
+      <Glass isPadded>
+        {kind === 'photo' && photos.length > 1 && (
+          <Text variant="subtitle" role="heading" aria-level={2}>
+            {t('capture.details.forAll', { count: photos.length })}
+          </Text>
+        )}
+        <NotesFields control={control} people={people} defaultDay={defaultDayOf(kind, items)} />
+      </Glass>
+      <SurpriseToggle control={control} isAllowed={!whyNotAdd(capsule, true)} />
+      <SendingSheet flow={flow} people={people} />
+    </Screen>
+  );
+}
+
+/** The day that an empty date stands for, unless each photo brings its own. */
+function defaultDayOf(kind: MemoryKind, items: StagedMemory[]): string | null {
+  if (kind === 'photo' && items.length !== 1) return null;
+  return items[0]?.takenDay ?? today();
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,0 +1,51 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { Button, confirm, showFailure } from '@/components/kit';
+import { VideoCapture } from '@/components/video/VideoCapture';
+import { VoiceCapture } from '@/components/voice/VoiceCapture';
+import type { PreparedMemory } from '@/services/preparedMemory';
+import type { StagedMemory } from '@/services/queue/staging';
+import { useT } from '@/state/locale';
+
+import { MemoryPreview } from './MemoryPreview';
+import { useDrafts } from './useDrafts';
+
+interface Props {
+  kind: 'video' | 'voice';
+  /** Usually one; two tabs may each have recorded one. */
+  items: StagedMemory[];
+  isActive: boolean;
+  onPrepared(prepared: PreparedMemory, fileName?: string): Promise<void>;
+}
+
+/** The recorder, or what it recorded, to play before adding. */
+export function Recordings({ kind, items, isActive, onPrepared }: Props): ReactNode {
+  const t = useT();
+  const drafts = useDrafts();
+
+  async function startAgain(memoryId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('capture.draft.replaceTitle'),
+      message: t('capture.draft.replaceMessage'),
+      confirmLabel: t('common.discard'),
+      isDanger: true,
+    });
+    if (isConfirmed) await drafts.remove([memoryId]).catch(showFailure);
+  }
+
+  if (items.length === 0) {
+    const Capture = kind === 'video' ? VideoCapture : VoiceCapture;
+    return <Capture onPrepared={onPrepared} />;
+  }
+  return items.map(({ memoryId, content }) => (
+    <Fragment key={memoryId}>
+      <MemoryPreview memoryId={memoryId} content={content} isActive={isActive} />
+      <Button
+        variant="soft"
+        icon="refresh"
+        label={t(kind === 'video' ? 'video.chooseAgain' : 'voice.recordAgain')}
+        onPress={() => void startAgain(memoryId)}
+      />
+    </Fragment>
+  ));
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import { showToast } from '@/components/kit';
+import { haptics } from '@/platform/haptics';
+import { rememberAdded } from '@/services/drafts/repeats';
+import { sendDraft, type Sending } from '@/services/drafts/sending';
+import { useClient } from '@/state/client';
+import { useT } from '@/state/locale';
+
+/** What is asked between pressing Add and the queue. */
+export type Question =
+  | { about: 'repeats'; sending: Sending; repeatIds: string[] }
+  | { about: 'surprise'; sending: Sending };
+
+export interface SendingFlow {
+  question: Question | null;
+  isSending: boolean;
+  error: unknown;
+  begin(sending: Sending, repeatIds: string[]): void;
+  answerRepeats(isSkipping: boolean): void;
+  approveSurprise(): void;
+  dismiss(): void;
+  clearError(): void;
+}
+
+export function useSending(): SendingFlow {
+  const t = useT();
+  const client = useClient();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [isSending, setIsSending] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  // A second tap can come before the button is drawn as busy, and a letter would go twice.
+  const isUnderWay = useRef(false);
+
+  async function send(sending: Sending): Promise<void> {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    setQuestion(null);
+    setError(null);
+    setIsSending(true);
+    try {
+      await sendDraft(client, sending);
+    } catch (failure) {
+      isUnderWay.current = false;
+      setIsSending(false);
+      return setError(failure);
+    }
+    const { capsuleId, memories } = sending;
+    const count = memories.length;
+    if (sending.kind === 'photo') {
+      void rememberAdded(client, capsuleId, memories.map(({ content }) => content));
+    }
+    haptics.success();
+    showToast(count > 0 ? t('capture.added', { count }) : t('capture.repeat.nothingNew'));
+    router.dismissTo(`/capsule/${capsuleId}`);
+  }
+
+  function previewOrSend(sending: Sending): void {
+    if (sending.isSurprise && sending.memories.length > 0) setQuestion({ about: 'surprise', sending });
+    else void send(sending);
+  }
+
+  return {
+    question,
+    isSending,
+    error,
+    begin(sending, repeatIds) {
+      if (repeatIds.length > 0) setQuestion({ about: 'repeats', sending, repeatIds });
+      else previewOrSend(sending);
+    },
+    answerRepeats(isSkipping) {
+      if (question?.about !== 'repeats') return;
+      const skippedIds = isSkipping ? question.repeatIds : [];
+      const memories = question.sending.memories.filter(
+        ({ memoryId }) => !memoryId || !skippedIds.includes(memoryId),
+      );
+      previewOrSend({ ...question.sending, memories, skippedIds });
+    },
+    approveSurprise: () => void (question && send(question.sending)),
+    dismiss: () => setQuestion(null),
+    clearError: () => setError(null),
+  };
+}
+
