@@ -20,7 +20,11 @@ interface Props {
   onChange(capsuleId: string): void;
 }
 
-export const CapsuleSwitcher = memo(function CapsuleSwitcher({ capsules, capsule, onChange }: Props): ReactNode {
+export const CapsuleSwitcher = memo(function CapsuleSwitcher({
+  capsules,
+  capsule,
+  onChange,
+}: Props): ReactNode {
   const t = useT();
   const linesOf = useCapsuleLines();
   const [isOpen, setIsOpen] = useState(false);

@@ -15,13 +15,13 @@ import { outgoingOf, today } from '@/services/drafts/sending';
 import type { PreparedMemory } from '@/services/preparedMemory';
 import { failureCode } from '@/services/problems';
 import type { StagedMemory } from '@/services/queue/staging';
-import { useClient } from '@/state/client';
+import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
 
 import { CapsuleSwitcher } from './CapsuleSwitcher';
 import { DiscardDraft } from './DiscardDraft';
 import { DraftFooter } from './DraftFooter';
-import { DraftOrigin } from './DraftOrigin';
+import { confirmCapsule, DraftOrigin } from './DraftOrigin';
 import { KindTabs } from './KindTabs';
 import { LetterField } from './LetterField';
 import { NotesFields } from './NotesFields';
@@ -44,7 +44,7 @@ interface Props {
 /** The Add Memory form. Each kind has a draft of its own, so changing tabs loses nothing. */
 export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const t = useT();
-  const client = useClient();
+  const client = getClient();
   const drafts = useDrafts();
   const [kind, setKind] = useState<MemoryKind>(() => drafts.latestKind() ?? 'photo');
   const [isPreparing, setIsPreparing] = useState(false);
@@ -92,6 +92,8 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
     );
     if (faulty) return setOpenPhotoId(faulty.memoryId);
     if (whyNotAdd(capsule, draft.isSurprise)) return scroller.current?.scrollToEnd();
+    const isElsewhere = draft.capsuleId !== null && draft.capsuleId !== capsule.id;
+    if (isElsewhere && !(await confirmCapsule(t, capsule))) return;
     const memories = outgoingOf(client, kind, draft).map(withKnownPeople);
     flow.begin(
       { kind, capsuleId: capsule.id, isSurprise: draft.isSurprise, memories, skippedIds: [] },
@@ -109,7 +111,11 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       letterTools={kind === 'letter' ? letterTools : undefined}
     >
       {flow.error ? (
-        <Notice tone="danger" title={t('capture.notAdded')} message={t(`failures.${failureCode(flow.error)}`)} />
+        <Notice
+          tone="danger"
+          title={t('capture.notAdded')}
+          message={t(`failures.${failureCode(flow.error)}`)}
+        />
       ) : null}
       {(kind === 'letter' || items.length > 0 || isWaitingForPhotos) && (
         <Button
@@ -127,7 +133,9 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
     <Screen
       back
       title={t('capture.title')}
-      tools={hasContent && !isWaitingForPhotos && <DiscardDraft onDiscard={() => drafts.discard(kind)} />}
+      tools={
+        hasContent && !isWaitingForPhotos && <DiscardDraft onDiscard={() => drafts.discard(kind)} />
+      }
       scrollRef={scroller}
       footer={footer}
     >
@@ -136,18 +144,37 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       <KindTabs kind={kind} onChange={switchKind} />
 
       {kind === 'photo' && photos.length > 0 && (
-        <PhotoBatch {...{ form, photos, repeatIds, people }} openId={openPhotoId} onOpen={setOpenPhotoId} />
+        <PhotoBatch
+          {...{ form, photos, repeatIds, people }}
+          openId={openPhotoId}
+          onOpen={setOpenPhotoId}
+        />
       )}
       {(kind === 'photo' || keepsPhotoTab) && (
         <View style={kind !== 'photo' && styles.hidden}>
-          <PhotoCapture room={LIMITS.photosPerBatch - photos.length} onPrepared={stage} onBusyChange={setIsPreparing} />
+          <PhotoCapture
+            room={LIMITS.photosPerBatch - photos.length}
+            onPrepared={stage}
+            onBusyChange={setIsPreparing}
+          />
         </View>
       )}
       {(kind === 'video' || kind === 'voice') && (
-        <Recordings key={kind} kind={kind} items={items} isActive={!flow.question} onPrepared={stage} />
+        <Recordings
+          key={kind}
+          kind={kind}
+          items={items}
+          isActive={!flow.question}
+          onPrepared={stage}
+        />
       )}
       {kind === 'letter' && (
-        <LetterField key={generation} control={control} initialLetter={saved.value?.letter ?? []} tools={letterTools} />
+        <LetterField
+          key={generation}
+          control={control}
+          initialLetter={saved.value?.letter ?? []}
+          tools={letterTools}
+        />
       )}
 
       <Glass isPadded>

@@ -1,12 +1,22 @@
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Notice } from '@/components/kit';
+import { confirm, Notice } from '@/components/kit';
+import type { Translate } from '@/i18n/translator';
 import type { OpenedCapsule } from '@/services/capsules';
 import type { SavedDraft } from '@/services/drafts/savedDraft';
 import { useT } from '@/state/locale';
 
 import type { DraftForm } from './useDraftForm';
+
+/** Asked before a draft goes to other people than those it was begun for. */
+export function confirmCapsule(t: Translate, { title }: OpenedCapsule): Promise<boolean> {
+  return confirm({
+    title: t('capture.draft.confirmTitle', { title: title ?? t('capture.untitled') }),
+    message: t('capture.draft.confirmMessage'),
+    confirmLabel: t('common.continue'),
+  });
+}
 
 interface Props {
   form: DraftForm;
@@ -18,7 +28,14 @@ interface Props {
 }
 
 /** Notes which capsule a draft is begun for, and speaks up when it comes back under another. */
-export function DraftOrigin({ form, saved, hasContent, capsule, capsules, onSwitch }: Props): ReactNode {
+export function DraftOrigin({
+  form,
+  saved,
+  hasContent,
+  capsule,
+  capsules,
+  onSwitch,
+}: Props): ReactNode {
   const t = useT();
   const { control, getValues, setValue } = form;
   const originId = useWatch({ control, name: 'capsuleId' });

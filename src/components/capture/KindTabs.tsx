@@ -6,7 +6,12 @@ import { useT } from '@/state/locale';
 
 import { useFromDrafts } from './useDrafts';
 
-export const KIND_ICONS = { photo: 'image', video: 'videocam', voice: 'mic', letter: 'mail' } as const;
+export const KIND_ICONS = {
+  photo: 'image',
+  video: 'videocam',
+  voice: 'mic',
+  letter: 'mail',
+} as const;
 
 interface Props {
   kind: MemoryKind;
@@ -16,11 +21,15 @@ interface Props {
 /** A tab whose draft holds something has its icon filled. */
 export const KindTabs = memo(function KindTabs({ kind, onChange }: Props): ReactNode {
   const t = useT();
-  const begun = useFromDrafts((drafts) => MEMORY_KINDS.filter((each) => drafts.hasContent(each)).join());
+  const begun = useFromDrafts((drafts) =>
+    MEMORY_KINDS.filter((each) => drafts.hasContent(each)).join(),
+  );
   const options = MEMORY_KINDS.map((value) => ({
     value,
     label: t(`capture.kind.${value}`),
     icon: begun.includes(value) ? KIND_ICONS[value] : (`${KIND_ICONS[value]}-outline` as const),
   }));
-  return <Segmented label={t('capture.kindLabel')} options={options} value={kind} onChange={onChange} />;
+  return (
+    <Segmented label={t('capture.kindLabel')} options={options} value={kind} onChange={onChange} />
+  );
 });

@@ -17,7 +17,11 @@ interface Props {
 }
 
 /** Caption, date, place and people: what any memory can say about itself. */
-export const NotesFields = memo(function NotesFields({ control, people, defaultDay }: Props): ReactNode {
+export const NotesFields = memo(function NotesFields({
+  control,
+  people,
+  defaultDay,
+}: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const dateHint = defaultDay
@@ -63,7 +67,9 @@ export const NotesFields = memo(function NotesFields({ control, people, defaultD
             people={people}
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error && t('capture.details.tooManyPeople', { count: LIMITS.taggedPeople })}
+            error={
+              fieldState.error && t('capture.details.tooManyPeople', { count: LIMITS.taggedPeople })
+            }
           />
         )}
       />

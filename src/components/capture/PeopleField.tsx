@@ -42,7 +42,9 @@ export function PeopleField({ people, value, onChange, error }: Props): ReactNod
                 label={displayName ?? t('common.formerMember')}
                 icon={isShown ? 'checkmark' : 'add'}
                 isSelected={isShown}
-                onPress={() => onChange(isShown ? value.filter((other) => other !== id) : [...value, id])}
+                onPress={() =>
+                  onChange(isShown ? value.filter((other) => other !== id) : [...value, id])
+                }
               />
             );
           })}

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Chip, IconButton, Sheet, Text } from '@/components/kit';
 import type { Person } from '@/domain/model';
-import { BLANK_DRAFT, differences, type Draft, type DraftNotes, sendableDraft } from '@/services/drafts/draft';
+import {
+  BLANK_DRAFT,
+  differences,
+  type Draft,
+  type DraftNotes,
+  sendableDraft,
+} from '@/services/drafts/draft';
 import { today } from '@/services/drafts/sending';
 import type { StagedMemory } from '@/services/queue/staging';
 import { useT } from '@/state/locale';
@@ -86,8 +92,18 @@ export function PhotoSheet({ photos, isRepeat, onShow, onRemove, ...notes }: Pro
             }}
           />
           <Button label={t('common.done')} onPress={() => onShow(undefined)} style={styles.done} />
-          <IconButton icon="chevron-back" label={t('capture.strip.previous')} isDisabled={!previous} onPress={() => onShow(previous)} />
-          <IconButton icon="chevron-forward" label={t('capture.strip.next')} isDisabled={!next} onPress={() => onShow(next)} />
+          <IconButton
+            icon="chevron-back"
+            label={t('capture.strip.previous')}
+            isDisabled={!previous}
+            onPress={() => onShow(previous)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('capture.strip.next')}
+            isDisabled={!next}
+            onPress={() => onShow(next)}
+          />
         </View>
       }
     >

@@ -23,7 +23,14 @@ interface PrintProps extends Actions {
   hasOwnNotes: boolean;
 }
 
-const Print = memo(function Print({ photo, place, isRepeat, hasOwnNotes, onOpen, onRemove }: PrintProps): ReactNode {
+const Print = memo(function Print({
+  photo,
+  place,
+  isRepeat,
+  hasOwnNotes,
+  onOpen,
+  onRemove,
+}: PrintProps): ReactNode {
   const t = useT();
   const badge = isRepeat ? t('capture.repeat.badge') : hasOwnNotes && t('capture.strip.ownDetails');
   return (
@@ -37,7 +44,11 @@ const Print = memo(function Print({ photo, place, isRepeat, hasOwnNotes, onOpen,
         <DraftPhoto memoryId={photo.memoryId} part="thumbnail" fit="cover" />
         {badge && <Chip label={badge} tone={isRepeat ? 'warning' : 'dark'} />}
       </Tappable>
-      <Tappable aria-label={t('capture.strip.remove', { place })} onPress={() => onRemove(photo)} style={styles.remove}>
+      <Tappable
+        aria-label={t('capture.strip.remove', { place })}
+        onPress={() => onRemove(photo)}
+        style={styles.remove}
+      >
         <View style={styles.cross}>
           <Icon name="close" size={16} tone="onDark" />
         </View>

@@ -30,7 +30,11 @@ export function RepeatAnswers({ onAnswer }: { onAnswer(isSkipping: boolean): voi
   return (
     <>
       <Button label={t('capture.repeat.skip')} onPress={() => onAnswer(true)} />
-      <Button variant="soft" label={t('capture.repeat.addAnyway')} onPress={() => onAnswer(false)} />
+      <Button
+        variant="soft"
+        label={t('capture.repeat.addAnyway')}
+        onPress={() => onAnswer(false)}
+      />
     </>
   );
 }

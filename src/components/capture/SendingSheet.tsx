@@ -34,7 +34,13 @@ export function SendingSheet({ flow, people }: Props): ReactNode {
     <Sheet
       title={t('capture.surprise.title')}
       onClose={flow.dismiss}
-      footer={<Button icon="checkmark" label={t('capture.surprise.approveAndAdd')} onPress={flow.approveSurprise} />}
+      footer={
+        <Button
+          icon="checkmark"
+          label={t('capture.surprise.approveAndAdd')}
+          onPress={flow.approveSurprise}
+        />
+      }
     >
       <SurprisePreview memories={question.sending.memories} people={people} />
     </Sheet>

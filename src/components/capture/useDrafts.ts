@@ -2,11 +2,10 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { type Drafts, draftsOf } from '@/services/drafts/drafts';
-import { useClient } from '@/state/client';
+import { getClient } from '@/state/client';
 
 export function useDrafts(): Drafts {
-  const client = useClient();
-  const [drafts] = useState(() => draftsOf(client));
+  const [drafts] = useState(() => draftsOf(getClient()));
   return drafts;
 }
 
@@ -31,7 +30,7 @@ interface Loading {
 
 /** For a screen that writes drafts: reads them, follows other tabs, and saves before the app leaves. */
 export function useLoadedDrafts(editedMemoryId?: string): Loading {
-  const { tabs } = useClient().adapters;
+  const { tabs } = getClient().adapters;
   const drafts = useDrafts();
   const [outcome, setOutcome] = useState<Omit<Loading, 'retry'>>({ isLoaded: false, error: null });
 

@@ -1,9 +1,14 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { SECOND } from '@/domain/time';
-import { addedPhotos, queuedPhotos, rememberedPhotos, repeatsAmong } from '@/services/drafts/repeats';
+import {
+  addedPhotos,
+  queuedPhotos,
+  rememberedPhotos,
+  repeatsAmong,
+} from '@/services/drafts/repeats';
 import type { StagedMemory } from '@/services/queue/staging';
-import { useClient } from '@/state/client';
+import { getClient } from '@/state/client';
 
 /** How long Add waits for the server's list on a bad connection, before it goes by what it knows. */
 const PATIENCE_MS = 2 * SECOND;
@@ -16,7 +21,7 @@ interface Repeats {
 
 /** Which of these photos this person has already added to a capsule. */
 export function useRepeats(capsuleId: string, photos: StagedMemory[]): Repeats {
-  const client = useClient();
+  const client = getClient();
   const hasPhotos = photos.length > 0;
   const [known, setKnown] = useState({ capsuleId, hashes: [] as string[] });
   const lookUp = useRef(Promise.resolve<string[]>([]));

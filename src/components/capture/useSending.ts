@@ -5,7 +5,7 @@ import { showToast } from '@/components/kit';
 import { haptics } from '@/platform/haptics';
 import { rememberAdded } from '@/services/drafts/repeats';
 import { sendDraft, type Sending } from '@/services/drafts/sending';
-import { useClient } from '@/state/client';
+import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
 
 /** What is asked between pressing Add and the queue. */
@@ -26,7 +26,7 @@ export interface SendingFlow {
 
 export function useSending(): SendingFlow {
   const t = useT();
-  const client = useClient();
+  const client = getClient();
   const [question, setQuestion] = useState<Question | null>(null);
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -49,7 +49,11 @@ export function useSending(): SendingFlow {
     const { capsuleId, memories } = sending;
     const count = memories.length;
     if (sending.kind === 'photo') {
-      void rememberAdded(client, capsuleId, memories.map(({ content }) => content));
+      void rememberAdded(
+        client,
+        capsuleId,
+        memories.map(({ content }) => content),
+      );
     }
     haptics.success();
     showToast(count > 0 ? t('capture.added', { count }) : t('capture.repeat.nothingNew'));
@@ -57,7 +61,8 @@ export function useSending(): SendingFlow {
   }
 
   function previewOrSend(sending: Sending): void {
-    if (sending.isSurprise && sending.memories.length > 0) setQuestion({ about: 'surprise', sending });
+    if (sending.isSurprise && sending.memories.length > 0)
+      setQuestion({ about: 'surprise', sending });
     else void send(sending);
   }
 
@@ -82,4 +87,3 @@ export function useSending(): SendingFlow {
     clearError: () => setError(null),
   };
 }
-

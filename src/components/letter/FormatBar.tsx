@@ -66,7 +66,10 @@ export function FormatBar({ tools }: { tools: LetterTools }): ReactNode {
             onPress={() => tools.input.get()?.toggle(format)}
             style={[styles.button, state !== 'off' && styles[state]]}
           >
-            <GlyphView glyph={GLYPHS[format]} color={state === 'on' ? colors.onDark : colors.text} />
+            <GlyphView
+              glyph={GLYPHS[format]}
+              color={state === 'on' ? colors.onDark : colors.text}
+            />
           </Tappable>
         );
       })}

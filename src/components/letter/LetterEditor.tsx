@@ -18,8 +18,7 @@ import type { LetterTools } from './useLetterTools';
 const WRITING_HEIGHT = 200;
 
 type Loading =
-  | { status: 'loading' | 'failed' }
-  | { status: 'ready'; Input: ComponentType<LetterInputProps> };
+  { status: 'loading' | 'failed' } | { status: 'ready'; Input: ComponentType<LetterInputProps> };
 
 function useLetterInput(): [Loading, retry: () => void] {
   const [loading, setLoading] = useState<Loading>({ status: 'loading' });

@@ -14,7 +14,10 @@ interface Props {
   onChange(stationeryId: string): void;
 }
 
-export const StationeryPicker = memo(function StationeryPicker({ value, onChange }: Props): ReactNode {
+export const StationeryPicker = memo(function StationeryPicker({
+  value,
+  onChange,
+}: Props): ReactNode {
   const t = useT();
   return (
     <ScrollView

@@ -66,6 +66,8 @@ export const capture: Catalogue['capture'] = {
     replaceMessage: 'Sie wird aus dem Entwurf entfernt, damit du neu anfangen kannst.',
     closedCapsule:
       'Du hast diesen Entwurf für eine Kapsel begonnen, die ihn nicht mehr annimmt. Prüfe vor dem Hinzufügen die Kapsel oben.',
+    confirmTitle: 'Zu „%{title}“ hinzufügen?',
+    confirmMessage: 'Du hast diesen Entwurf für eine andere Kapsel begonnen.',
   },
   strip: {
     count: {
@@ -106,5 +108,6 @@ export const capture: Catalogue['capture'] = {
     changedElsewhere:
       'Diese Erinnerung wurde inzwischen auf einem anderen Gerät bearbeitet. Speichern ersetzt jene Fassung.',
     asNewLetter: 'Als neuen Brief behalten',
+    title: 'Erinnerung bearbeiten',
   },
 };

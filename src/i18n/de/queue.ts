@@ -45,4 +45,5 @@ export const queue: Catalogue['queue'] = {
   redirectAll: 'Alle %{count} an eine andere Kapsel senden',
   noOtherCapsule: 'Gerade nimmt keine andere Kapsel das von dir an.',
   redirected: 'Auf dem Weg zu „%{title}“',
+  saved: 'Auf diesem Gerät gespeichert',
 };

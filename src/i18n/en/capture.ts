@@ -63,6 +63,8 @@ export const capture = {
     replaceMessage: 'It will be removed from the draft so that you can start again.',
     closedCapsule:
       'You began this draft for a capsule that no longer takes it. Check the capsule above before you add it.',
+    confirmTitle: 'Add it to “%{title}”?',
+    confirmMessage: 'You began this draft for another capsule.',
   },
   strip: {
     count: {
@@ -102,5 +104,6 @@ export const capture = {
     changedElsewhere:
       'This memory was edited on another device after you began. Saving replaces that version.',
     asNewLetter: 'Keep as a new letter',
+    title: 'Edit memory',
   },
 };

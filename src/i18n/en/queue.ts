@@ -43,4 +43,5 @@ export const queue = {
   redirectAll: 'Send all %{count} to another capsule',
   noOtherCapsule: 'No other capsule takes this from you right now.',
   redirected: 'On its way to “%{title}”',
+  saved: 'Saved to this device',
 };

@@ -65,6 +65,8 @@ export const capture: Catalogue['capture'] = {
     replaceMessage: 'Se quitará del borrador para que puedas empezar de nuevo.',
     closedCapsule:
       'Empezaste este borrador para una cápsula que ya no lo admite. Revisa la cápsula de arriba antes de añadirlo.',
+    confirmTitle: '¿Añadirlo a «%{title}»?',
+    confirmMessage: 'Empezaste este borrador para otra cápsula.',
   },
   strip: {
     count: {
@@ -105,5 +107,6 @@ export const capture: Catalogue['capture'] = {
     changedElsewhere:
       'Este recuerdo se editó en otro dispositivo después de que empezaras. Al guardar, sustituyes esa versión.',
     asNewLetter: 'Conservar como carta nueva',
+    title: 'Editar recuerdo',
   },
 };

@@ -45,4 +45,5 @@ export const queue: Catalogue['queue'] = {
   redirectAll: 'Enviar los %{count} a otra cápsula',
   noOtherCapsule: 'Ahora mismo no puedes añadirlo a ninguna otra cápsula.',
   redirected: 'De camino a «%{title}»',
+  saved: 'Guardado en este dispositivo',
 };

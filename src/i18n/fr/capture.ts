@@ -66,6 +66,8 @@ export const capture: Catalogue['capture'] = {
     replaceMessage: 'Il sera retiré du brouillon pour que tu puisses recommencer.',
     closedCapsule:
       "Tu as commencé ce brouillon pour une capsule qui ne l'accepte plus. Vérifie la capsule ci-dessus avant de l'ajouter.",
+    confirmTitle: "L'ajouter à « %{title} » ?",
+    confirmMessage: 'Tu as commencé ce brouillon pour une autre capsule.',
   },
   strip: {
     count: {
@@ -106,5 +108,6 @@ export const capture: Catalogue['capture'] = {
     changedElsewhere:
       'Ce souvenir a été modifié entre-temps sur un autre appareil. Enregistrer remplace cette version.',
     asNewLetter: 'Garder comme nouvelle lettre',
+    title: 'Modifier le souvenir',
   },
 };

@@ -45,4 +45,5 @@ export const queue: Catalogue['queue'] = {
   redirectAll: 'Envoyer les %{count} à une autre capsule',
   noOtherCapsule: "Aucune autre capsule ne peut le recevoir pour l'instant.",
   redirected: 'En route vers « %{title} »',
+  saved: 'Enregistré sur cet appareil',
 };

@@ -66,6 +66,8 @@ export const capture: Catalogue['capture'] = {
     replaceMessage: 'Ze wordt uit het concept verwijderd, zodat je opnieuw kunt beginnen.',
     closedCapsule:
       'Je bent dit concept begonnen voor een capsule die het niet meer aanneemt. Controleer de capsule hierboven voor je het toevoegt.',
+    confirmTitle: 'Toevoegen aan ‘%{title}’?',
+    confirmMessage: 'Je bent dit concept begonnen voor een andere capsule.',
   },
   strip: {
     count: {
@@ -105,5 +107,6 @@ export const capture: Catalogue['capture'] = {
     changedElsewhere:
       'Deze herinnering is intussen op een ander apparaat bewerkt. Opslaan vervangt die versie.',
     asNewLetter: 'Als nieuwe brief bewaren',
+    title: 'Herinnering bewerken',
   },
 };

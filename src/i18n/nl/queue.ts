@@ -45,4 +45,5 @@ export const queue: Catalogue['queue'] = {
   redirectAll: 'Alle %{count} naar een andere capsule sturen',
   noOtherCapsule: 'Geen andere capsule neemt dit nu van je aan.',
   redirected: 'Onderweg naar ‘%{title}’',
+  saved: 'Op dit apparaat opgeslagen',
 };

@@ -65,6 +65,8 @@ export const capture: Catalogue['capture'] = {
     replaceMessage: 'Baştan başlayabilmen için taslaktan kaldırılacak.',
     closedCapsule:
       'Bu taslağa, artık ekleme yapamadığın bir kapsül için başlamıştın. Eklemeden önce yukarıdaki kapsülü kontrol et.',
+    confirmTitle: '“%{title}” kapsülüne eklensin mi?',
+    confirmMessage: 'Bu taslağa başka bir kapsül için başlamıştın.',
   },
   strip: {
     count: {
@@ -104,5 +106,6 @@ export const capture: Catalogue['capture'] = {
     changedElsewhere:
       'Sen başladıktan sonra bu anı başka bir cihazda düzenlendi. Kaydedersen o sürümün yerine geçer.',
     asNewLetter: 'Yeni mektup olarak sakla',
+    title: 'Anıyı düzenle',
   },
 };

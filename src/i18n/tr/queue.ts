@@ -44,4 +44,5 @@ export const queue: Catalogue['queue'] = {
   redirectAll: '%{count} anının hepsini başka kapsüle gönder',
   noOtherCapsule: 'Şu anda bunu ekleyebileceğin başka bir kapsül yok.',
   redirected: '“%{title}” kapsülüne gönderiliyor',
+  saved: 'Bu cihaza kaydedildi',
 };

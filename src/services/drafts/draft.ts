@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type ContentOf, type MemoryDetails, type MemoryNotes, memoryNotes } from '@/domain/details';
+import {
+  type ContentOf,
+  type MemoryDetails,
+  type MemoryNotes,
+  memoryNotes,
+} from '@/domain/details';
 import { isBlankLetter, letterBlocks, letterField } from '@/domain/letter';
 import { count, id, type MemoryKind } from '@/domain/model';
 
@@ -51,7 +56,9 @@ export function sendableDraft(kind: MemoryKind): z.ZodType<Draft, Draft> {
 
 export function hasWriting({ notes, letter }: Draft): boolean {
   const { caption, takenDay, placeName, taggedUserIds } = notes;
-  return Boolean(caption || takenDay || placeName || taggedUserIds.length) || !isBlankLetter(letter);
+  return (
+    Boolean(caption || takenDay || placeName || taggedUserIds.length) || !isBlankLetter(letter)
+  );
 }
 
 export function notesAsTyped({ notes, ownNotes }: Draft, memoryId: string): DraftNotes {

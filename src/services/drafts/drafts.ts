@@ -13,6 +13,11 @@ import { type DraftShelf, SavedDraft } from './savedDraft';
 const NEW_FOLDER = 'drafts/new';
 const EDITS_FOLDER = 'drafts/edits';
 
+export interface UnsentEdit {
+  memoryId: string;
+  capsuleId: string;
+}
+
 export function itemsOfKind(items: StagedMemory[], kind: MemoryKind): StagedMemory[] {
   return items.filter(({ content }) => content.kind === kind);
 }
@@ -21,6 +26,7 @@ export function itemsOfKind(items: StagedMemory[], kind: MemoryKind): StagedMemo
 export class Drafts extends EventEmitter<{ changed: [] }> {
   /** Photos, clips and recordings that are encrypted but not yet added, oldest first. */
   items: StagedMemory[] = [];
+  unsentEdits: UnsentEdit[] = [];
   private readonly saved = new Map<string, SavedDraft>();
   private readonly setAside = new Set<string>();
   private readonly shelf: DraftShelf;
@@ -47,11 +53,12 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   }
 
   editOf(memoryId: string): SavedDraft {
-    return this.named(`${EDITS_FOLDER}/${memoryId}`);
+    return this.named(`${EDITS_FOLDER}/${memoryId}`, (edit) => this.listEdit(memoryId, edit));
   }
 
-  editedMemoryIds(): Promise<string[]> {
-    return this.client.vault.list(EDITS_FOLDER);
+  async loadEdits(): Promise<void> {
+    const memoryIds = await this.client.vault.list(EDITS_FOLDER);
+    await Promise.all(memoryIds.map((memoryId) => this.editOf(memoryId).load()));
   }
 
   itemsOf(kind: MemoryKind): StagedMemory[] {
@@ -133,10 +140,21 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
     this.emit('changed');
   }
 
-  private named(name: string): SavedDraft {
+  private listEdit(memoryId: string, { value }: SavedDraft): void {
+    const others = this.unsentEdits.filter((edit) => edit.memoryId !== memoryId);
+    const isListed = others.length < this.unsentEdits.length;
+    const capsuleId = value?.capsuleId;
+    if (capsuleId && !isListed) this.unsentEdits = [...others, { memoryId, capsuleId }];
+    if (!capsuleId && isListed) this.unsentEdits = others;
+  }
+
+  private named(name: string, onChange?: (draft: SavedDraft) => void): SavedDraft {
     const known = this.saved.get(name);
     if (known) return known;
-    const draft = new SavedDraft(this.shelf, name).on('changed', () => this.emit('changed'));
+    const draft: SavedDraft = new SavedDraft(this.shelf, name).on('changed', () => {
+      onChange?.(draft);
+      this.emit('changed');
+    });
     this.saved.set(name, draft);
     return draft;
   }

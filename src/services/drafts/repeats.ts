@@ -42,7 +42,9 @@ export async function addedPhotos(client: Client, capsuleId: string): Promise<st
   // The queue first: a photo that arrives meanwhile is then in at least one of the two lists.
   const queued = queuedPhotos(client, capsuleId);
   const filter = { authorId: client.session.identity.userId, kind: 'photo' } as const;
-  const uploaded = await allPages((page) => client.memories.page(capsuleId, { ...page, ...filter }));
+  const uploaded = await allPages((page) =>
+    client.memories.page(capsuleId, { ...page, ...filter }),
+  );
   const hashes = [...queued, ...hashesOf(uploaded.map(({ details }) => details?.content))];
   await remember(client, capsuleId, hashes);
   return hashes;

@@ -44,7 +44,8 @@ async function enqueue(client: Client, sending: Sending, memory: Outgoing): Prom
   const { capsuleId, isSurprise } = sending;
   const { content, notes } = memory;
   const memoryId =
-    memory.memoryId ?? (await client.staging.stage({ content, takenDay: null, parts: {} })).memoryId;
+    memory.memoryId ??
+    (await client.staging.stage({ content, takenDay: null, parts: {} })).memoryId;
   try {
     await client.queue.add({ memoryId, capsuleId, notes, isSurprise });
   } catch (error) {

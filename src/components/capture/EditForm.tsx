@@ -1,0 +1,147 @@
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { Button, Glass, goBack, Notice, Screen, Sheet, showToast } from '@/components/kit';
+import { useLetterTools } from '@/components/letter/useLetterTools';
+import type { MemoryDetails } from '@/domain/details';
+import { LIMITS } from '@/domain/limits';
+import { isRefusal } from '@/domain/refusals';
+import { DAY } from '@/domain/time';
+import type { OpenedCapsule } from '@/services/capsules';
+import { type Draft, draftOfMemory, editedDetails } from '@/services/drafts/draft';
+import type { OpenedMemory } from '@/services/memories';
+import { getClient } from '@/state/client';
+import { useT } from '@/state/locale';
+
+import { DiscardDraft } from './DiscardDraft';
+import { DraftFooter } from './DraftFooter';
+import { LetterField } from './LetterField';
+import { MemoryPreview } from './MemoryPreview';
+import { NotesFields } from './NotesFields';
+import { KeepAsNewLetter, NotSentNotice } from './StrandedEdit';
+import { SurprisePreview } from './SurprisePreview';
+import { useDraftForm } from './useDraftForm';
+import { useDrafts, useFromDrafts } from './useDrafts';
+import { useMembers } from './useMembers';
+
+export type EditableMemory = OpenedMemory & { details: MemoryDetails };
+
+interface Props {
+  capsule: OpenedCapsule;
+  memory: EditableMemory;
+  /** The server holds a newer revision, which must be read before saving over it. */
+  onOutdated(): void;
+}
+
+export function EditForm({ capsule, memory, onOutdated }: Props): ReactNode {
+  const t = useT();
+  const saved = useDrafts().editOf(memory.id);
+  const start = useMemo(() => draftOfMemory(memory, memory.details), [memory]);
+  const form = useDraftForm(memory.kind, saved, start);
+  const generation = useFromDrafts(() => saved.state.generation);
+  const editedRevision = useFromDrafts(() => saved.value?.revision);
+  const hasChanges = editedRevision !== undefined;
+  const { people } = useMembers(capsule);
+  const letterTools = useLetterTools();
+  const [previewed, setPreviewed] = useState<MemoryDetails | null>(null);
+  const [attempt, setAttempt] = useState<{ isBusy?: boolean; error?: unknown }>({});
+  const isLetter = memory.kind === 'letter';
+
+  async function save(details: MemoryDetails): Promise<void> {
+    setPreviewed(null);
+    setAttempt({ isBusy: true });
+    try {
+      await getClient().memories.edit(memory, details);
+    } catch (error) {
+      if (isRefusal(error, 'memory_edited')) onOutdated();
+      return setAttempt({ error });
+    }
+    showToast(t('capture.edit.saved'));
+    goBack();
+    await saved.replace(null);
+  }
+
+  function submit(edit: Draft): void {
+    const details = editedDetails(edit, memory.details);
+    if (memory.isSurprise) setPreviewed(details);
+    else void save(details);
+  }
+
+  const isFinal =
+    isRefusal(attempt.error) &&
+    attempt.error.status < 500 &&
+    !isRefusal(attempt.error, 'memory_edited', 'rate_limited');
+  const footer = (
+    <DraftFooter
+      control={form.control}
+      saved={saved}
+      hasContent={hasChanges}
+      letterTools={isLetter ? letterTools : undefined}
+    >
+      {attempt.error ? <NotSentNotice error={attempt.error} /> : null}
+      {isLetter && isFinal ? (
+        <KeepAsNewLetter memoryId={memory.id} />
+      ) : (
+        <Button
+          label={t(memory.isSurprise ? 'capture.surprise.preview' : 'capture.edit.save')}
+          isDisabled={!hasChanges}
+          isBusy={attempt.isBusy}
+          onPress={() => void form.handleSubmit(submit)()}
+        />
+      )}
+    </DraftFooter>
+  );
+
+  return (
+    <Screen
+      back
+      title={t(isLetter ? 'capture.edit.letterTitle' : 'capture.edit.detailsTitle')}
+      tools={hasChanges && <DiscardDraft onDiscard={() => saved.replace(null)} />}
+      footer={footer}
+    >
+      {!memory.isSurprise && (
+        <Notice
+          tone="warning"
+          message={t('capture.edit.warning', { count: LIMITS.fadeAfterMs / DAY })}
+        />
+      )}
+      {hasChanges && editedRevision !== memory.revision && (
+        <Notice tone="warning" message={t('capture.edit.changedElsewhere')} />
+      )}
+      {isLetter ? (
+        <LetterField
+          key={`${generation}/${memory.revision}`}
+          control={form.control}
+          initialLetter={(saved.value ?? start).letter}
+          tools={letterTools}
+        />
+      ) : (
+        <MemoryPreview
+          memoryId={memory.id}
+          content={memory.details.content}
+          isActive={!previewed}
+        />
+      )}
+      <Glass isPadded>
+        <NotesFields control={form.control} people={people} defaultDay={memory.details.takenDay} />
+      </Glass>
+      {previewed && (
+        <Sheet
+          title={t('capture.surprise.title')}
+          onClose={() => setPreviewed(null)}
+          footer={
+            <Button
+              icon="checkmark"
+              label={t('capture.surprise.approveAndSave')}
+              onPress={() => void save(previewed)}
+            />
+          }
+        >
+          <SurprisePreview
+            memories={[{ memoryId: memory.id, content: previewed.content, notes: previewed }]}
+            people={people}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
