@@ -44,7 +44,7 @@ export function useLoadedDrafts(editedMemoryId?: string): Loading {
 
   useEffect(() => {
     load();
-    const stopListening = tabs.listen((topic) => topic === 'queue' && load());
+    const stopListening = tabs.listen((topic) => topic === 'drafts' && load());
     const appState = AppState.addEventListener('change', () => void drafts.flush());
     return () => {
       stopListening();

@@ -39,7 +39,7 @@ function Actions({ entry, onRedirect }: { entry: QueuedMemory; onRedirect(): voi
   async function save(): Promise<void> {
     const outcome = await exportMemory(entry.id, entry.details, 'save');
     setIsDenied(outcome === 'denied');
-    if (outcome === 'saved') showToast(t('queue.saved'));
+    if (outcome === 'done') showToast(t('queue.saved'));
   }
 
   return (

@@ -159,9 +159,8 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
     return draft;
   }
 
-  /** Drafts are the head of the queue, and share its topic. */
   private tellOtherTabs(): void {
-    this.client.adapters.tabs.announce('queue');
+    this.client.adapters.tabs.announce('drafts');
   }
 }
 

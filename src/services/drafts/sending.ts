@@ -65,6 +65,7 @@ export async function sendDraft(client: Client, sending: Sending): Promise<void>
     sending.memories.map((memory) => enqueue(client, sending, memory)),
   );
   drafts.forget(results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])));
+  client.adapters.tabs.announce('drafts');
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
 
