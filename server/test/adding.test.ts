@@ -7,6 +7,7 @@ import { DAY, HOUR } from '@/domain/time';
 
 import { DRAFT_LIFETIME_MS, ORPHAN_GRACE_MS } from '../src/jobs/housekeeping';
 import { ciphertext, signUp } from './support/caller';
+import { serverForFile } from './support/serverForFile';
 import {
   activityOf,
   addMemory,
@@ -20,7 +21,6 @@ import {
   newDraft,
   objectKeysOf,
   review,
-  serverForFile,
   sizesOf,
   upload,
 } from './support/steps';

@@ -1,7 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { afterAll } from 'vitest';
-
 import type { UploadTarget } from '@/domain/api/media';
 import type { MemoryDraft, MemoryFilter } from '@/domain/api/memories';
 import { LIMITS } from '@/domain/limits';
@@ -9,21 +7,10 @@ import type { MemoryKind, ReviewState, Role } from '@/domain/model';
 import { DAY, toInstant } from '@/domain/time';
 
 import { inBatches } from '../../src/queries';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../../../tests/support/server';
+import type { TestServer } from '../../../tests/support/server';
 import { ciphertext, key, sha256, signUp, type User } from './caller';
 
 export const PIN = '4821';
-
-/** One server for a whole test file. Await it at the top of the file. */
-export async function serverForFile(options?: TestServerOptions) {
-  const server = await startTestServer(options);
-  afterAll(() => server.close());
-  return server;
-}
 
 export const byId = (id: string) => ({ params: { id } });
 export const newGrants = () => ({ member: ciphertext(), capsule: ciphertext() });

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { PASSWORD } from '../support/caller';
+import { byId } from '../support/steps';
+import { type Access, countItems } from './row';
+import type { Who, World } from './world';
+
+const self = ({ people }: World, who: Who) => people[who === 'signedOut' ? 'stranger' : who];
+const PUBLIC = { anyone: 'ok' };
+const SIGNED_IN = { signedIn: 'ok' };
+
+export const ACCOUNT_ACCESS = {
+  health: { always: PUBLIC },
+  signUp: {
+    input: () => ({
+      body: { email: 'new@example.test', password: PASSWORD, displayName: 'New', locale: 'tr' },
+    }),
+    always: PUBLIC,
+  },
+  signIn: {
+    input: (world, who) => ({ body: { email: self(world, who).email, password: PASSWORD } }),
+    always: PUBLIC,
+  },
+  resetPassword: {
+    input: (world, who) => ({
+      body: {
+        email: world.people.owner.email,
+        recoveryProof: self(world, who).keys.recoveryProof,
+        password: PASSWORD,
+      },
+    }),
+    always: { owner: 'ok', anyone: 'wrong_phrase' },
+  },
+  signOut: { always: SIGNED_IN },
+  reauthenticate: { input: () => ({ body: { password: PASSWORD } }), always: SIGNED_IN },
+  getAccount: { always: SIGNED_IN },
+  updateAccount: { input: () => ({ body: { locale: 'de' } }), always: SIGNED_IN },
+  storeKeys: {
+    input: ({ people }) => ({ body: people.owner.keys }),
+    always: { owner: 'ok', signedIn: 'keys_exist' },
+  },
+  deleteAccount: { input: () => ({ body: { memories: 'remove' } }), always: SIGNED_IN },
+
+  block: {
+    input: ({ people }) => ({ body: { userId: people.viewer.id } }),
+    always: { members: 'ok', left: 'ok', removed: 'ok', viewer: 'not_yourself' },
+  },
+  listBlocks: { shown: countItems, always: { signedIn: '0' } },
+  unblock: { input: ({ people }) => byId(people.viewer.id), always: SIGNED_IN },
+
+  listNotices: {
+    shown: ({ items }) => [...new Set(items.map(({ type }: any) => type))].join(' '),
+    always: {
+      owner: 'join_requested',
+      coOwner: 'admitted join_requested',
+      members: 'admitted',
+      signedIn: '',
+    },
+    open: {
+      owner: 'join_requested opened',
+      coOwner: 'admitted join_requested opened',
+      members: 'admitted opened',
+    },
+  },
+  markNoticesRead: { input: () => ({ body: { noticeIds: [randomUUID()] } }), always: SIGNED_IN },
+  registerDevice: { input: () => ({ body: { token: 'abc', platform: 'web' } }), always: SIGNED_IN },
+} satisfies Record<string, Access>;
