@@ -22,7 +22,10 @@ const OPTIONS: Record<PickKind, ImagePicker.ImagePickerOptions> = {
   },
 };
 
-function toPickedFile({ uri, fileName }: ImagePicker.ImagePickerAsset): PickedFile {
+export function toPickedFile({
+  uri,
+  fileName,
+}: Pick<ImagePicker.ImagePickerAsset, 'uri' | 'fileName'>): PickedFile {
   const file = new File(uri);
   return {
     name: fileName ?? file.name,

@@ -13,7 +13,7 @@ const ACCEPTED: Record<PickKind, string> = {
   video: 'video/*,.mov,.m4v',
 };
 
-function toPickedFile(file: File): PickedFile {
+export function toPickedFile(file: File): PickedFile {
   const uri = URL.createObjectURL(file);
   return {
     name: file.name,

@@ -78,7 +78,7 @@ describe('a JPEG', () => {
   });
 
   test.each(['4:2:0', '4:4:4'])(
-    'in %s that has all its pixels but no end marker is whole, as Samsung panoramas are',
+    'in %s that has all its pixels but no end marker is whole',
     async (chromaSubsampling) => {
       const image = quarters({ width: 203, height: 41 });
       const file = await cameraPhoto({ image, options: { chromaSubsampling } });
@@ -87,6 +87,16 @@ describe('a JPEG', () => {
       expect(full).toEqual(await expectCleaned(file));
     },
   );
+
+  test('from a Samsung panorama ends where the index of its trailer says', async () => {
+    const file = await cameraPhoto({ options: { progressive: true } });
+    const index = Buffer.alloc(32);
+    index.write('SEFH');
+    index.writeUInt32LE(CLIP.length, 16);
+    index.writeUInt32LE(24, 24);
+    index.write('SEFT', 28);
+    await expectCleaned(Buffer.concat([file.subarray(0, -2), CLIP, index]), file);
+  });
 
   test('still says that it is Adobe RGB when only its Exif did', async () => {
     const plain = new Uint8Array(await quarters().jpeg().toBuffer());

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import {
   FlipType,
   ImageManipulator,
@@ -10,6 +10,8 @@ import {
 import type { Bytes } from '@/crypto/engine';
 import { undecodable } from '@/services/photo/fault';
 import type { Cut, PhotoRenderer, Picture, Turn } from '@/services/photo/picture';
+
+import { tempFileFromStream } from '../tempFiles';
 
 /** Bitmaps live outside the JavaScript heap, so no garbage collection would hurry to free them. */
 async function render<Result>(
@@ -24,8 +26,10 @@ async function withDecoded<Result>(
   picture: Picture,
   work: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
-  const file = new File(Paths.cache, `photo-${Math.random().toString(36).slice(2)}`);
-  file.write(picture.bytes);
+  const file = await tempFileFromStream([picture.bytes], {
+    fileName: `photo.${picture.format}`,
+    mimeType: `image/${picture.format}`,
+  });
   const context = ImageManipulator.manipulate(file.uri);
   const image = await context
     .renderAsync()
@@ -34,7 +38,7 @@ async function withDecoded<Result>(
     })
     .finally(() => {
       context.release();
-      file.delete();
+      file.release();
     });
   return work(image).finally(() => image.release());
 }

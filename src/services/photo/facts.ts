@@ -1,4 +1,4 @@
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { type Document, DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { createReader } from 'exifreader/core';
 import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import { xmp } from 'exifreader/groups';
@@ -30,6 +30,13 @@ export interface PhotoFacts {
   taggedSize: Size;
 }
 
+/** Neither workers nor phones have an XML parser of their own. */
+function parseXmp(packet: string): Document {
+  // Editors that overwrite a packet in place leave the tail of the old one behind it.
+  const xml = packet.replace(/(<\/x:xmpmeta>)[^]*/, '$1');
+  return new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml, 'application/xml');
+}
+
 const reader = createReader({
   formats: [jpeg, heic, png, webp, avif, tiff],
   groups: [xmp],
@@ -43,8 +50,7 @@ const reader = createReader({
     ImageWidth,
     ImageLength,
   ],
-  // Neither workers nor phones have an XML parser of their own.
-  domParser: new DOMParser({ onError: onErrorStopParsing }),
+  domParser: { parseFromString: parseXmp },
   decompress: { maxDecompressedSize: MIB },
 });
 

@@ -1,6 +1,6 @@
 import type { Bytes } from '@/crypto/engine';
 
-import { hasLabel, join, readBigEndian } from './binary';
+import { hasLabel, join, readBigEndian, readLittleEndian } from './binary';
 import { PhotoFault } from './fault';
 import { isProfile } from './jpegProfile';
 import { measureScan } from './jpegScan';
@@ -42,8 +42,25 @@ function isOnlyScan(frame: Segment, scan: Segment): boolean {
   return isSequential && scan.body[0] === frame.body[5];
 }
 
+/**
+ * Samsung's panoramas run into their trailer with no end marker. The trailer's index says where
+ * it starts, which saves a phone from counting the blocks of a very large picture.
+ */
+function withoutSamsungTrailer(bytes: Bytes): Bytes {
+  if (bytes.length < 8 || !hasLabel(bytes, bytes.length - 4, 'SEFT')) return bytes;
+  const index = bytes.length - 8 - readLittleEndian(bytes, bytes.length - 8, 4);
+  if (index < 0 || !hasLabel(bytes, index, 'SEFH')) return bytes;
+  let start = index;
+  // After a header of 12 bytes, entries of 12: a type, a distance back from the index, a length.
+  for (let entry = index + 12; entry + 12 <= bytes.length - 8; entry += 12) {
+    start = Math.min(start, index - readLittleEndian(bytes, entry + 4, 4));
+  }
+  return start > 0 ? join([bytes.subarray(0, start), [0xff, MARKER.endOfImage]]) : bytes;
+}
+
 /** The same coded pixels and colour profile, with no other metadata and nothing after the picture. */
-export function cleanJpeg(bytes: Bytes): Outline {
+export function cleanJpeg(file: Bytes): Outline {
+  const bytes = withoutSamsungTrailer(file);
   const segments: Segment[] = [];
   const pieces: Bytes[] = [];
   let frame: Segment | undefined;
