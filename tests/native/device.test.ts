@@ -53,7 +53,9 @@ test('the network is probed at our own server, and its changes are heard', () =>
 });
 
 test('plaintext left by a player or recorder is swept at launch', async () => {
-  const { uri } = await tempFileFromStream([Uint8Array.of(1), Uint8Array.of(2)], { fileName: 'a.mp4' });
+  const { uri } = await tempFileFromStream([Uint8Array.of(1), Uint8Array.of(2)], {
+    fileName: 'a.mp4',
+  });
   expect([...new File(uri).bytesSync()]).toEqual([1, 2]);
   const recording = new File(Paths.cache, 'Audio', 'recording.m4a');
   recording.create({ intermediates: true });

@@ -44,7 +44,10 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn(async () => ({})) },
@@ -53,7 +56,7 @@ jest.mock('expo-media-library', () => ({
 
 require('@/platform/globals');
 
-require('expo-modules-core').requireNativeModule('FileSystem').FileSystemUploadTask.prototype.start =
+require('../../../node_modules/expo-file-system/mocks/FileSystem').FileSystemUploadTask.prototype.start =
   async (url, file, { httpMethod, headers }) => {
     const init = { method: httpMethod, headers, body: file.bytesSync() };
     const response = await globalThis.nodeFetch(url, init);
