@@ -21,9 +21,16 @@
         overflow: hidden;
         background: #f2eff4;
         -webkit-font-smoothing: antialiased;
+        /* Hinting would merge the dot of an i into its stem. */
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;
+      }
+      input,
+      textarea,
+      button {
+        text-rendering: inherit;
       }
       /* White inside graphite, so that the ring shows on pastel and on the dark Viewer alike. */
       :is([role], button, a):focus-visible {

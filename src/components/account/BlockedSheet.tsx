@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Avatar,
@@ -20,12 +21,13 @@ import { useFormat, useT } from '@/state/locale';
 function BlockedRow({ person }: { person: Person }): ReactNode {
   const t = useT();
   const name = useFormat().personName(person);
+  const hasRoomForFace = useWindowDimensions().width >= 360;
   const [unblock, { isLoading }] = useUnblockMutation();
   const announce = (): void => showToast(t('account.blocked.unblocked', { name }));
   return (
     <Row
       title={name}
-      leading={<Avatar person={person} />}
+      leading={hasRoomForFace && <Avatar person={person} />}
       trailing={
         <Button
           isCompact

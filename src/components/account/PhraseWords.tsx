@@ -1,14 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, showFailure, showToast, Text } from '@/components/kit';
 import { haptics } from '@/platform/haptics';
 import { useT } from '@/state/locale';
 import { colors, radii, spacing } from '@/theme';
 
+/** Fits the longest word. With large text the two columns become one, so that no word breaks. */
+const CELL_WIDTH = 120;
+
 export function PhraseWords({ phrase }: { phrase: string }): ReactNode {
   const t = useT();
+  const { fontScale } = useWindowDimensions();
 
   async function copy(): Promise<void> {
     if (!(await setStringAsync(phrase))) throw new Error('The clipboard refused the text');
@@ -20,7 +24,12 @@ export function PhraseWords({ phrase }: { phrase: string }): ReactNode {
     <View style={styles.words}>
       <View role="list" aria-label={t('account.phrase.label')} style={styles.grid}>
         {phrase.split(' ').map((word, index) => (
-          <View key={index} accessible role="listitem" style={styles.cell}>
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            style={[styles.cell, { minWidth: CELL_WIDTH * fontScale }]}
+          >
             <Text variant="micro" tone="tertiary" style={styles.position}>
               {index + 1}
             </Text>
@@ -46,7 +55,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
   cell: {
     flexGrow: 1,
-    minWidth: '47%',
+    flexBasis: '47%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

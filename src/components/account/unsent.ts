@@ -1,7 +1,14 @@
+import { MEMORY_KINDS } from '@/domain/model';
+import { draftsOf } from '@/services/drafts/drafts';
 import { getClient } from '@/state/client';
 
-/** The memories that exist only on this device: queued, not delivered, or still being added. */
+/** The memories that exist only on this device: queued, not delivered, or still drafts. */
 export async function countUnsent(): Promise<number> {
-  const { queue, staging } = getClient();
-  return queue.entries().length + (await staging.list()).length;
+  const client = getClient();
+  const drafts = draftsOf(client);
+  await Promise.all([client.queue.load(), drafts.load()]);
+  const drafted = MEMORY_KINDS.filter((kind) => drafts.hasContent(kind)).map((kind) =>
+    Math.max(1, drafts.itemsOf(kind).length),
+  );
+  return drafted.reduce((sum, count) => sum + count, client.queue.entries().length);
 }

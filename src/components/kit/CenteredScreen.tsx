@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   titles: { gap: spacing.sm, paddingBottom: spacing.xs },
   emblem: { paddingBottom: spacing.sm },

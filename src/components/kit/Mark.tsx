@@ -3,47 +3,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { avatarColors, colors, radii, shadows } from '@/theme';
 
-import { surfaces } from './Button';
+import { GraphiteFill, surfaces } from './Button';
 import { Icon } from './Icon';
 
-/** The app's mark: a capsule, half hidden, with a seal over its seam. */
+const [, ROSE, , SKY] = avatarColors;
+
+/** The app's mark: two prints under a seal. */
 export function Mark(): ReactNode {
   return (
     <View aria-hidden style={styles.frame}>
-      <View style={[styles.capsule, surfaces.soft]}>
-        <View style={styles.hiddenHalf} />
-      </View>
-      <View style={styles.seal}>
-        <Icon name="hourglass" size={14} />
+      <View style={[styles.print, styles.behind]} />
+      <View style={[styles.print, styles.inFront]} />
+      <View style={[styles.seal, surfaces.graphite]}>
+        <GraphiteFill />
+        <Icon name="hourglass-outline" size={17} tone="onDark" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: 76,
-    height: 72,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
+  frame: { width: 96, height: 78, alignSelf: 'center', alignItems: 'center' },
+  print: {
+    position: 'absolute',
+    top: 4,
+    width: 50,
+    height: 60,
+    borderRadius: 11,
+    borderWidth: 4,
+    borderColor: colors.white,
+    boxShadow: shadows.control,
   },
-  capsule: { width: 80, height: 40, borderRadius: radii.pill, transform: [{ rotate: '-40deg' }] },
-  hiddenHalf: {
-    width: 40,
-    height: 40,
-    borderTopLeftRadius: radii.control,
-    borderBottomLeftRadius: radii.control,
-    backgroundColor: colors.graphiteLight,
-  },
+  behind: { left: 8, backgroundColor: SKY, transform: [{ rotate: '-12deg' }] },
+  inFront: { right: 8, backgroundColor: ROSE, transform: [{ rotate: '10deg' }] },
   seal: {
     position: 'absolute',
-    width: 26,
-    height: 26,
+    bottom: 0,
+    width: 36,
+    height: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: avatarColors[1],
-    boxShadow: shadows.control,
   },
 });

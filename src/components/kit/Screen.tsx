@@ -1,11 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme';
 
 import { Backdrop } from './Backdrop';
 import { Header, type HeaderProps } from './Header';
+import { RuledScrollView } from './RuledScrollView';
 
 /** What a list must leave free at its end to clear the Dock or a floating button. */
 export const FLOATING_CLEARANCE = sizes.dock + 2 * spacing.xxl;
@@ -34,21 +35,23 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const homeBar = Math.max(insets.bottom, spacing.lg);
+  const hasHeader = Boolean(header.title || header.back || header.tools);
   const bodyEnd = footer ? 0 : homeBar;
   return (
     <View role="main" style={[styles.fill, { paddingTop: insets.top }]}>
       <Backdrop />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header.title || header.back || header.tools ? (
+        {hasHeader ? (
           <View style={[styles.column, styles.gutters]}>
             <Header {...header} />
           </View>
         ) : null}
         <View style={styles.fill}>
           {body === 'scroll' ? (
-            <ScrollView
+            <RuledScrollView
               ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
+              isRuledAbove={hasHeader}
+              isRuledBelow={Boolean(footer)}
               contentContainerStyle={[
                 styles.column,
                 styles.gutters,
@@ -58,7 +61,7 @@ export function Screen({
               ]}
             >
               {children}
-            </ScrollView>
+            </RuledScrollView>
           ) : (
             <View
               style={[

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/state/locale';
@@ -7,6 +7,7 @@ import { radii, sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { RuledScrollView } from './RuledScrollView';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -42,9 +43,13 @@ export function Sheet({
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <RuledScrollView
+        isRuledAbove
+        isRuledBelow={Boolean(footer)}
+        contentContainerStyle={styles.body}
+      >
         {children}
-      </ScrollView>
+      </RuledScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Overlay>
   );

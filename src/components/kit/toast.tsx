@@ -21,6 +21,9 @@ interface ToastOptions {
 
 type ToastContent = ToastOptions & { message: string };
 
+/** A toast hangs below the header, which keeps the title readable and the tools in reach. */
+const HEADER_CLEARANCE = sizes.target + spacing.xxl;
+
 const latest = createSignal<ToastContent | null>(null);
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
 const hosts = createSignal<string[]>([]);
@@ -114,14 +117,14 @@ export function ToastHost(): ReactNode {
       type="pill"
       config={{ pill: ({ isVisible }) => isVisible && <ToastPill hostId={hostId} /> }}
       autoHide={false}
-      topOffset={top + spacing.md}
+      topOffset={top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration: isStill ? 0 : 180 }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // Taps pass through to the header beneath, except on the action.
+  // Taps pass through to the screen beneath, except on the action.
   pill: {
     pointerEvents: 'box-none',
     maxWidth: '92%',

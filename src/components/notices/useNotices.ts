@@ -6,14 +6,13 @@ import { dropWaitingToasts, queueToast, showToast } from '@/components/kit';
 import type { Notice } from '@/domain/api/notices';
 import { isRefusal } from '@/domain/refusals';
 import { notifications } from '@/platform/notifications';
+import type { OpenedCapsule } from '@/services/capsules';
 import type { Client } from '@/services/client';
 import { InboxGateway, type PushGateway } from '@/services/notices/pushGateway';
 import type { Topic } from '@/services/notices/reminders';
 import { getClient } from '@/state/client';
 import { currentLanguage } from '@/state/locale';
 import { notifySystem } from '@/state/systemNotices';
-
-const BEFORE_OPENING = new Set<Notice['type']>(['date_moved', 'fading_soon']);
 
 function placeOf({ type, capsuleId }: Topic): Href {
   if (type === 'join_requested') return `/capsule/${capsuleId}/people`;
@@ -33,14 +32,21 @@ function describe({ type, actor, dueAt, at, memoryCount }: Notice, title?: strin
   });
 }
 
+/** A notice may have waited for days, and been overtaken by what it announces. */
+function isStale({ type }: Notice, { state, counts }: OpenedCapsule): boolean {
+  if (type === 'join_requested') return counts.requests === 0;
+  if (type === 'fading_soon') return counts.byReview.pending === 0;
+  return type !== 'opened' && state === 'open';
+}
+
 async function toast(client: Client, notice: Notice, isStillWanted: () => boolean): Promise<void> {
-  const capsule = await client.capsules
-    .get(notice.capsuleId)
-    .catch((error: unknown) => (isRefusal(error, 'not_found') ? ('gone' as const) : null));
-  // What was news while a capsule was closed is none once it is open.
-  const isStale =
-    capsule !== 'gone' && capsule?.state === 'open' && BEFORE_OPENING.has(notice.type);
-  if (capsule === 'gone' || isStale || !isStillWanted()) return;
+  let capsule: OpenedCapsule | undefined;
+  try {
+    capsule = await client.capsules.get(notice.capsuleId);
+  } catch (error) {
+    if (isRefusal(error, 'not_found')) return;
+  }
+  if (!isStillWanted() || (capsule && isStale(notice, capsule))) return;
 
   const message = describe(notice, capsule?.title);
   const action = { label: currentLanguage().t('notices.open'), onPress: () => visit(notice) };

@@ -1,6 +1,3 @@
-import { GolosText_400Regular } from '@expo-google-fonts/golos-text/400Regular';
-import { GolosText_500Medium } from '@expo-google-fonts/golos-text/500Medium';
-import { GolosText_600SemiBold } from '@expo-google-fonts/golos-text/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
@@ -11,10 +8,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Backdrop, ConfirmHost, ToastHost } from '@/components/kit';
 import { colors, fonts } from '@/theme';
 
+// Not the package's own files, which draw Turkish ğ as g: see assets/fonts/mend.py.
 const FONT_FILES = {
-  [fonts.regular]: GolosText_400Regular,
-  [fonts.medium]: GolosText_500Medium,
-  [fonts.semibold]: GolosText_600SemiBold,
+  [fonts.regular]: require('../../../assets/fonts/GolosText_400Regular.ttf'),
+  [fonts.medium]: require('../../../assets/fonts/GolosText_500Medium.ttf'),
+  [fonts.semibold]: require('../../../assets/fonts/GolosText_600SemiBold.ttf'),
   ...Ionicons.font,
 };
 

@@ -37,7 +37,7 @@ export const account: Catalogue['account'] = {
     missing: 'Gib zuerst den Server deiner Gruppe ein',
   },
   phrase: {
-    label: 'Wiederherstellungsphrase',
+    label: 'Wiederherstellungs\u00adphrase',
     hint: 'Alle 12 Wörter der Reihe nach. Großschreibung und Abstände sind egal.',
     title: 'Deine 12 Wörter',
     intro:
@@ -54,8 +54,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Wörter noch einmal zeigen',
     revealIntro: 'Gib dein Passwort ein, um sie zu sehen. Achte darauf, dass niemand mitliest.',
     reveal: 'Phrase zeigen',
-    wordCount: 'Die Phrase hat 12 Wörter. Hier stehen %{count}.',
     unknownWord: 'Prüfe die Schreibweise von Wort %{position}, „%{word}“.',
+    wordCount: 'Es braucht 12 Wörter, du hast %{count} eingegeben.',
   },
   restore: {
     title: 'Hol deine Erinnerungen zurück',

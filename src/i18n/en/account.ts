@@ -50,8 +50,8 @@ export const account = {
     showAgain: 'Show the words again',
     revealIntro: 'Enter your password to see it. Make sure nobody is looking.',
     reveal: 'Show phrase',
-    wordCount: 'The phrase has 12 words. This is %{count}.',
     unknownWord: 'Check the spelling of word %{position}, “%{word}”.',
+    wordCount: 'It takes 12 words, and you have typed %{count}.',
   },
   restore: {
     title: 'Restore your memories',

@@ -53,8 +53,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Volver a ver las palabras',
     revealIntro: 'Escribe tu contraseña para verla. Asegúrate de que nadie mira.',
     reveal: 'Mostrar la frase',
-    wordCount: 'La frase tiene 12 palabras. Aquí hay %{count}.',
     unknownWord: 'Revisa cómo está escrita la palabra %{position}, «%{word}».',
+    wordCount: 'Hacen falta 12 palabras y has escrito %{count}.',
   },
   restore: {
     title: 'Restaura tus recuerdos',

@@ -54,8 +54,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Revoir les mots',
     revealIntro: 'Saisis ton mot de passe pour la voir. Assure-toi que personne ne regarde.',
     reveal: 'Afficher la phrase',
-    wordCount: 'La phrase compte 12 mots. Il y en a %{count} ici.',
     unknownWord: 'Vérifie l’orthographe du mot %{position}, « %{word} ».',
+    wordCount: 'Il faut 12 mots, et tu en as saisi %{count}.',
   },
   restore: {
     title: 'Restaure tes souvenirs',

@@ -52,8 +52,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Woorden opnieuw tonen',
     revealIntro: 'Vul je wachtwoord in om hem te zien. Zorg dat niemand meekijkt.',
     reveal: 'Zin tonen',
-    wordCount: 'De zin heeft 12 woorden. Dit zijn er %{count}.',
     unknownWord: 'Controleer de spelling van woord %{position}, ‘%{word}’.',
+    wordCount: 'Er zijn 12 woorden nodig en je hebt er %{count} getypt.',
   },
   restore: {
     title: 'Herstel je herinneringen',

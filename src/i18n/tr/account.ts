@@ -52,8 +52,8 @@ export const account: Catalogue['account'] = {
     showAgain: 'Kelimeleri tekrar göster',
     revealIntro: 'Görmek için şifreni gir. Kimsenin bakmadığından emin ol.',
     reveal: 'İfadeyi göster',
-    wordCount: 'İfade 12 kelimeden oluşur. Burada %{count} kelime var.',
     unknownWord: '%{position}. kelimenin yazımını kontrol et: “%{word}”.',
+    wordCount: '12 kelime gerekiyor, sen %{count} kelime yazdın.',
   },
   restore: {
     title: 'Anılarını geri yükle',

@@ -1,0 +1,52 @@
+import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { colors } from '@/theme';
+
+interface RuledScrollViewProps extends Pick<ScrollViewProps, 'children' | 'contentContainerStyle'> {
+  isRuledAbove: boolean;
+  isRuledBelow: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+/** Less than this is only padding. */
+const SLACK = 8;
+
+/** Draws a hairline along an edge while content runs on beyond it, under a header or a footer. */
+export function RuledScrollView({
+  isRuledAbove,
+  isRuledBelow,
+  ...rest
+}: RuledScrollViewProps): ReactNode {
+  const extent = useRef({ offset: 0, viewport: 0, content: 0 });
+  const [hasMoreAbove, setHasMoreAbove] = useState(false);
+  const [hasMoreBelow, setHasMoreBelow] = useState(false);
+
+  function measure(change: Partial<typeof extent.current>): void {
+    const { offset, viewport, content } = Object.assign(extent.current, change);
+    setHasMoreAbove(offset > SLACK);
+    setHasMoreBelow(viewport > 0 && content - viewport - offset > SLACK);
+  }
+
+  return (
+    <ScrollView
+      {...rest}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y })}
+      onLayout={({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height })}
+      onContentSizeChange={(_, content) => measure({ content })}
+      style={[
+        styles.edges,
+        isRuledAbove && hasMoreAbove && styles.above,
+        isRuledBelow && hasMoreBelow && styles.below,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  edges: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  above: { borderTopColor: colors.hairline },
+  below: { borderBottomColor: colors.hairline },
+});
