@@ -60,6 +60,9 @@ export async function serveWebApp(app: FastifyInstance, webRoot: string): Promis
     globIgnore: ['**/*.br', '**/*.gz'],
     preCompressed: true,
     cacheControl: false,
+    // Both come from the file's time, which a package does not keep.
+    etag: false,
+    lastModified: false,
     setHeaders(response, path) {
       const caching = HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
       response.setHeader('cache-control', caching);

@@ -1,0 +1,53 @@
+import { expect } from 'vitest';
+
+import type { Page } from '@/domain/api/route';
+
+import type { User } from '../../../server/test/support/caller';
+import {
+  activityOf,
+  addMemory,
+  byId,
+  download,
+  type Draft,
+  memoriesOf,
+  noticesOf,
+  review,
+} from '../../../server/test/support/steps';
+
+export async function allPages<Item>(read: (cursor?: string) => Promise<Page<Item>>) {
+  const items: Item[] = [];
+  for (let page = await read(); ; page = await read(page.nextCursor)) {
+    items.push(...page.items);
+    if (!page.nextCursor) return items;
+  }
+}
+
+export async function expectIntact(reader: User, drafts: Draft[]) {
+  for (const { mediaId, content } of drafts.filter(({ body }) => body.media.length > 0)) {
+    expect((await download(reader, mediaId)).equals(content)).toBe(true);
+  }
+}
+
+/** Adds a memory that is approved, one that is left out and one that fades. Gives the first. */
+export async function fillForOpening(owner: User, capsuleId: string) {
+  const approved = await addMemory(owner, capsuleId);
+  await review(owner, approved, 'approved');
+  await review(owner, await addMemory(owner, capsuleId, { kind: 'letter' }), 'left_out');
+  await addMemory(owner, capsuleId, { kind: 'letter' });
+  return approved;
+}
+
+export async function openingNotices(member: User, capsuleId: string) {
+  return (await noticesOf(member, 'opened')).filter((notice) => notice.capsuleId === capsuleId);
+}
+
+export async function expectOpenedOnce(members: User[], capsuleId: string, approved: Draft) {
+  for (const member of members) {
+    expect((await member.call('getCapsule', byId(capsuleId))).state).toBe('open');
+    expect((await memoriesOf(member, capsuleId)).map(({ id }) => id)).toEqual([approved.id]);
+    const openings = (await activityOf(member, capsuleId)).filter(({ type }) => type === 'opened');
+    expect(openings).toHaveLength(1);
+    expect(await openingNotices(member, capsuleId)).toHaveLength(1);
+    await expectIntact(member, [approved]);
+  }
+}
