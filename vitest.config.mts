@@ -19,7 +19,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'faults', include: ['tests/faults/**/*.test.ts'], testTimeout: 1_200_000 },
+        test: {
+          name: 'faults',
+          include: ['tests/faults/**/*.test.ts', 'server/test/http.test.ts'],
+          testTimeout: 1_200_000,
+        },
       },
     ],
   },

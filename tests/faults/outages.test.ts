@@ -16,7 +16,7 @@ import {
   hasServices,
   NEEDS_SERVICES,
   report,
-  seededRandom,
+  seededDice,
   startGate,
   startProcess,
   startServices,
@@ -29,7 +29,7 @@ const RESTARTS = 5;
 beforeEach(({ skip }) => skip(!hasServices, NEEDS_SERVICES));
 
 test('PostgreSQL crashes under a running server, which says so and carries on', async () => {
-  const random = seededRandom(3);
+  const random = seededDice('crashes');
   const { postgres, variables } = await startServices();
   const server = await startProcess(variables);
   const { id, owner, contributor } = await family(server.api);

@@ -7,16 +7,17 @@ import { expect, onTestFinished } from 'vitest';
 import { verify } from '../../../server/src/backup';
 import { readSettings } from '../../../server/src/settings';
 import { temporaryFolder } from '../../../server/test/hosting/folders';
+import { seededRandom } from '../../../tools/support/sampleMemories';
 import { hasPostgres, startPostgres } from '../../support/services/postgres';
 import { canRunSeaweed, startSeaweed } from '../../support/services/seaweed';
 import { serverProcess } from './serverProcess';
 
 export const SEED = Number(process.env.FAULT_SEED ?? 2045);
 
-/** Whole numbers below a bound, the same for the same seed. */
-export function seededRandom(stream: number) {
-  let state = ((SEED * 7919 + stream * 104_729) % 2_147_483_646) + 1;
-  return (bound: number) => (state = (state * 48_271) % 2_147_483_647) % bound;
+/** Whole numbers below a bound, the same for the same seed and purpose. */
+export function seededDice(purpose: string) {
+  const random = seededRandom(`${SEED}/${purpose}`);
+  return (bound: number) => Math.floor(random() * bound);
 }
 
 export function report(title: string, counts: Record<string, number>) {

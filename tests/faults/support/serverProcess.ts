@@ -65,8 +65,8 @@ export function serverProcess(variables: Record<string, string>) {
   }
 
   async function end(signal: NodeJS.Signals) {
-    child.kill(signal);
-    return (await exited)[0];
+    child?.kill(signal);
+    return (await exited)?.[0];
   }
 
   return {

@@ -1,7 +1,5 @@
 import { expect } from 'vitest';
 
-import type { Page } from '@/domain/api/route';
-
 import type { User } from '../../../server/test/support/caller';
 import {
   activityOf,
@@ -13,14 +11,6 @@ import {
   noticesOf,
   review,
 } from '../../../server/test/support/steps';
-
-export async function allPages<Item>(read: (cursor?: string) => Promise<Page<Item>>) {
-  const items: Item[] = [];
-  for (let page = await read(); ; page = await read(page.nextCursor)) {
-    items.push(...page.items);
-    if (!page.nextCursor) return items;
-  }
-}
 
 export async function expectIntact(reader: User, drafts: Draft[]) {
   for (const { mediaId, content } of drafts.filter(({ body }) => body.media.length > 0)) {
