@@ -71,11 +71,11 @@ export class CapsuleChange {
     if (people.length === 0) return;
     const userIds = people.map(({ userId }) => userId);
     const capsuleId = this.capsule.id;
-    const notice = { ...details, type, capsule_id: capsuleId, at: this.now };
-    await this.db
-      .insertInto('notices')
-      .values(userIds.map((user_id) => ({ ...notice, user_id })))
-      .execute();
+    const { actor_id = null, due_at = null, memory_count = null } = details;
+    await sql`
+      insert into notices (user_id, capsule_id, type, at, actor_id, due_at, memory_count)
+      values (unnest(${userIds}::uuid[]), ${sql.join([capsuleId, type, this.now, actor_id, due_at, memory_count])})
+    `.execute(this.db);
     await this.noticeGateway.send({ userIds, type, capsuleId }, this.db);
   }
 

@@ -9,7 +9,7 @@ import { DAY } from '@/domain/time';
 
 import type { Context } from '../context';
 import { pageBySequence, type PageRequest } from '../http/paging';
-import { IS_PENDING } from '../memories/visibility';
+import { IS_PENDING, isCommittedVia } from '../memories/visibility';
 import { found, personAt } from '../queries';
 import type { Row } from '../tables';
 import { bringUpToDate } from './locking';
@@ -83,7 +83,8 @@ function capsulesOf({ db, clock }: Context, userId: string) {
       )`.as('first_fade_at'),
       sql`(
         select fade_at from memories
-        where capsule_id = capsules.id and author_id = mine.user_id and ${IS_PENDING}
+        where capsule_id = capsules.id and author_id = mine.user_id and review = 'pending'
+          and ${isCommittedVia('fading_by_author')}
         order by fade_at limit 1
       )`.as('first_own_fade_at'),
     ])

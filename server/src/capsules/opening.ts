@@ -5,7 +5,7 @@ import { SECOND } from '@/domain/time';
 
 import { memoryEvent } from '../memories/activity';
 import { purgeLeftOut } from '../memories/removal';
-import { IS_COMMITTED, IS_PENDING, TRAITS } from '../memories/visibility';
+import { IS_PENDING, isCommittedVia, TRAITS } from '../memories/visibility';
 import type { Row } from '../tables';
 import type { CapsuleChange } from './capsuleChange';
 
@@ -74,7 +74,7 @@ export async function moveOpening(
     .updateTable('memories')
     .set({ fade_at: fadeAt })
     .where('capsule_id', '=', change.capsule.id)
-    .where(IS_COMMITTED)
+    .where(isCommittedVia('newest'))
     .where('fade_at', '<>', fadeAt)
     .execute();
   await change.record([{ type: 'date_moved', actor_id: actorId, opens_at: opensAt }]);

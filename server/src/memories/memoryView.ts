@@ -7,18 +7,20 @@ import type { Page } from '@/domain/api/route';
 import { id, instant, type Person } from '@/domain/model';
 import { refuseIf } from '@/domain/refusals';
 import type { Standing } from '@/domain/rules/capsule';
-import { whyNotSeeContent } from '@/domain/rules/visibility';
+import { memoryScope, whyNotSeeContent } from '@/domain/rules/visibility';
 
 import { type PageRequest, readCursor, toPage } from '../http/paging';
 import { isAmong, personAt } from '../queries';
 import type { Row, Sql } from '../tables';
-import { IS_COMMITTED, isInScope } from './visibility';
+import { isCommittedVia, isInScope, type MemoryIndex } from './visibility';
 
 export interface Reader {
   capsuleId: string;
   userId: string;
   standing: Standing;
 }
+
+type Filter = z.output<typeof memoryFilter>;
 
 interface MemoryRow extends Row<'memories'> {
   author: Person;
@@ -48,7 +50,6 @@ function visibleMemories(db: Sql, { capsuleId, userId, standing }: Reader) {
       )`.as('media'),
     ])
     .where('capsule_id', '=', capsuleId)
-    .where(IS_COMMITTED)
     .where(isInScope(standing, userId))
     .$castTo<MemoryRow>();
 }
@@ -74,17 +75,31 @@ function present(row: MemoryRow): Memory {
 }
 
 export async function readMemories(db: Sql, reader: Reader, ids: string[]): Promise<Memory[]> {
-  return (await visibleMemories(db, reader).where(isAmong('id', ids)).execute()).map(present);
+  const query = visibleMemories(db, reader)
+    .where(isCommittedVia('primary key'))
+    .where(isAmong('id', ids));
+  return (await query.execute()).map(present);
+}
+
+function indexFor({ standing }: Reader, { order, review, authorId, kind }: Filter): MemoryIndex {
+  // The narrower indexes for fading serve the review queue, so they need its review state.
+  if (order === 'fading' && !review) return order;
+  if (authorId || !memoryScope(standing).othersOrdinary) return `${order}_by_author`;
+  if (kind) return `${order}_by_kind`;
+  return review ? `${order}_by_review` : order;
 }
 
 export async function listMemories(
   db: Sql,
   reader: Reader,
-  { review, authorId, kind, order, cursor, limit }: z.output<typeof memoryFilter> & PageRequest,
+  { cursor, limit, ...filter }: Filter & PageRequest,
 ): Promise<Page<Memory>> {
+  const { review, authorId, kind, order } = filter;
   const { times, direction, beyond } = ORDERS[order];
   const columns = [...times, 'id'] as const;
-  let query = visibleMemories(db, reader).limit(limit + 1);
+  let query = visibleMemories(db, reader)
+    .where(isCommittedVia(indexFor(reader, filter)))
+    .limit(limit + 1);
   for (const column of columns) query = query.orderBy(column, direction);
   if (review) query = query.where('review', '=', review);
   if (authorId) query = query.where('author_id', '=', authorId);

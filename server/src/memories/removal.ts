@@ -4,7 +4,7 @@ import type { CapsuleChange } from '../capsules/capsuleChange';
 import { isAmong } from '../queries';
 import type { Sql } from '../tables';
 import { memoryEvent } from './activity';
-import { IS_COMMITTED, TRAITS } from './visibility';
+import { isCommittedVia, TRAITS } from './visibility';
 
 const EMPTIED = {
   enc_meta: '',
@@ -32,7 +32,7 @@ export async function deleteMemories(
     .set({ ...EMPTIED, phase: 'deleted', deleted_at: change.now })
     .where('capsule_id', '=', change.capsule.id)
     .where('author_id', '=', authorId)
-    .where(onlyId ? sql<boolean>`id = ${onlyId}` : IS_COMMITTED)
+    .where(onlyId ? sql<boolean>`id = ${onlyId}` : isCommittedVia('newest_by_author'))
     .returning([...TRAITS, 'revision'])
     .execute();
   await dropMedia(change.db, deleted);
@@ -46,7 +46,7 @@ export async function purgeLeftOut({ db, capsule, now }: CapsuleChange): Promise
     .updateTable('memories')
     .set({ ...EMPTIED, phase: 'purged', deleted_at: now })
     .where('capsule_id', '=', capsule.id)
-    .where(IS_COMMITTED)
+    .where(isCommittedVia('newest_by_review'))
     .where('review', '=', 'left_out')
     .returning('id')
     .execute();

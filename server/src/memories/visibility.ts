@@ -5,9 +5,17 @@ import { type MemoryFacts, memoryScope } from '@/domain/rules/visibility';
 
 import type { Row } from '../tables';
 
-// Literals, not parameters, so that the planner can use the partial indexes.
-export const IS_COMMITTED = sql<boolean>`memories.phase = 'committed'`;
-export const IS_PENDING = sql<boolean>`(${IS_COMMITTED} and memories.review = 'pending')`;
+export type MemoryIndex = `${'newest' | 'fading'}${'' | `_by_${'review' | 'author' | 'kind'}`}`;
+
+/**
+ * "Is committed", worded so that only this partial index fits. Until statistics have caught up with
+ * a capsule, the planner rates all its indexes alike and may read 15,000 rows to find 50.
+ */
+export function isCommittedVia(index: MemoryIndex | 'primary key'): RawBuilder<boolean> {
+  return sql`memories.phase in ('committed', ${sql.lit(index)})`;
+}
+
+export const IS_PENDING = sql<boolean>`(${isCommittedVia('fading_by_review')} and memories.review = 'pending')`;
 
 export const TRAITS = ['id', 'author_id', 'is_surprise', 'review'] as const;
 export type MemoryTraits = Pick<Row<'memories'>, 'author_id' | 'is_surprise' | 'review'>;
@@ -31,6 +39,6 @@ export function isInScope(standing: Standing, userId: string): RawBuilder<boolea
   ].filter((sort) => sort !== false);
   const anySort = sorts.length > 0 ? sql.join(sorts, sql` or `) : sql`false`;
   return scope.approvedOnly
-    ? sql`((${anySort}) and ${IS_COMMITTED} and memories.review = 'approved')`
+    ? sql`((${anySort}) and memories.review = 'approved' and memories.deleted_at is null)`
     : sql`(${anySort})`;
 }

@@ -128,7 +128,7 @@ export const initialTables = [
     deleted_at timestamptz
   )`,
   `create index memories_drafts on memories (capsule_id, submitted_at) where phase = 'draft'`,
-  `create index memories_gone on memories (capsule_id) where phase in ('purged', 'deleted')`,
+  // Each holds the committed memories. Its name in the condition lets a query ask for it alone.
   ...Object.entries({
     newest: 'created_at',
     newest_by_review: 'review, created_at',
@@ -140,7 +140,8 @@ export const initialTables = [
     fading_by_kind: 'kind, review, fade_at, created_at',
   }).map(
     ([name, columns]) =>
-      `create index memories_${name} on memories (capsule_id, ${columns}, id) where phase = 'committed'`,
+      `create index memories_${name} on memories (capsule_id, ${columns}, id)
+      where phase in ('committed', '${name}')`,
   ),
 
   `create table media (

@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import type { Handlers } from '../http/endpoints';
 import type { Reader } from '../memories/memoryView';
 import { uploadTargetOf } from '../memories/segments';
-import { IS_COMMITTED, isInScope } from '../memories/visibility';
+import { isCommittedVia, isInScope } from '../memories/visibility';
 import { found, isAmong } from '../queries';
 
 interface StoredMedia {
@@ -35,7 +35,8 @@ function accountedMedia(
     .where(
       // A subquery for each row, so that the plan starts from the ids and never from the capsule.
       sql<boolean>`(
-        select capsule_id = ${capsuleId} and ${IS_COMMITTED} and ${isInScope(standing, userId)}
+        select capsule_id = ${capsuleId} and ${isCommittedVia('primary key')}
+          and ${isInScope(standing, userId)}
         from memories where id = media.memory_id
       )`,
     )
