@@ -36,14 +36,13 @@ export function createTestClock() {
 
 /** With TEST_DATABASE_URL, and TEST_S3_* beside it, each server gets a new database and bucket. */
 async function sharedStorageVariables() {
-  const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = process.env;
-  if (!TEST_DATABASE_URL) return {};
+  if (!process.env.TEST_DATABASE_URL) return {};
   return {
-    DATABASE_URL: await createDatabase(TEST_DATABASE_URL),
-    S3_ENDPOINT: TEST_S3_ENDPOINT,
+    DATABASE_URL: await createDatabase(process.env.TEST_DATABASE_URL),
+    S3_ENDPOINT: process.env.TEST_S3_ENDPOINT,
     S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
     S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
-    S3_BUCKET: TEST_S3_ENDPOINT && `test-${randomUUID()}`,
+    S3_BUCKET: process.env.TEST_S3_ENDPOINT && `test-${randomUUID()}`,
   };
 }
 
