@@ -1,3 +1,124 @@
 import type { Catalogue } from '../catalogue';
 
-export const capsule: Catalogue['capsule'] = {};
+export const capsule: Catalogue['capsule'] = {
+  untitled: 'Okunamayan başlık',
+  state: {
+    collecting: 'Anı topluyor',
+    sealed: 'Mühürlü',
+    open: 'Açık',
+  },
+  opensWhen: '%{when} açılıyor',
+  openedOn: '%{date} tarihinde açıldı',
+  openingNow: 'Şimdi açılıyor',
+  faces: { one: 'Kişiler: %{count} üye', other: 'Kişiler: %{count} üye' },
+  people: 'Kişiler',
+  home: {
+    title: 'Kapsüllerin',
+    emptyTitle: 'Sonra açılacak bir şey',
+    emptyMessage:
+      'Sevdiklerinle fotoğraf, video, ses ve mektup biriktir. Sonra seçtiğin güne kadar mühürle.',
+    createFirst: 'İlk kapsülünü oluştur',
+    joinWithInvitation: 'Davetle katıl',
+    join: 'Katıl',
+    asked: '%{when} katılmak istedin',
+  },
+  waitingForOwner: 'Bir yönetici bekleniyor',
+  tasks: {
+    waiting: { one: '%{count} anı bekliyor', other: '%{count} anı bekliyor' },
+    firstFade: { one: 'İncelenmezse %{when} solacak', other: 'İlki %{when} solacak' },
+    reviewAndSeal: 'İncele ve mühürle',
+    nothingWaiting: 'Bekleyen bir şey yok',
+    requests: { one: '%{count} kişi katılmak istiyor', other: '%{count} kişi katılmak istiyor' },
+  },
+  hero: {
+    opensIn: 'Açılmasına kalan',
+    opened: 'Açıldı',
+    inside: { one: 'İçinde %{count} anı var', other: 'İçinde %{count} anı var' },
+    yoursInside: {
+      one: 'İçinde sana ait %{count} anı var',
+      other: 'İçinde sana ait %{count} anı var',
+    },
+    review: {
+      approved: 'Onaylanan',
+      pending: 'Bekleyen',
+      left_out: 'Dışarıda',
+    },
+    kind: {
+      photo: 'Fotoğraf',
+      video: 'Video',
+      voice: 'Ses',
+      letter: 'Mektup',
+    },
+  },
+  sealedNote: 'Açılana kadar kimse içine bakamaz. Herkes için aynı anda açılır.',
+  viewerNote: 'Anılar toplanıyor. Kapsül açılınca onları göreceksin.',
+  gone: {
+    title: 'Bu kapsülde değilsin',
+    message:
+      'Ayrıldın, bir yönetici seni çıkardı ya da kapsül artık yok. Yeni bir davetle tekrar isteyebilirsin.',
+  },
+  form: {
+    newTitle: 'Yeni kapsül',
+    settingsTitle: 'Kapsül ayarları',
+    title: 'Başlık',
+    titleExample: 'Düğünümüz, Ela 18 yaşında…',
+    addCover: 'Kapak ekle',
+    changeCover: 'Kapağı değiştir',
+    removeCover: 'Kapağı kaldır',
+    opening: 'Açılış günü ve saati',
+    openingHint: '%{when}, herkes için aynı anda açılır. Günü sonradan değiştirebilirsin.',
+    movingHint: '%{when} açılacak. Kapsüldeki herkese haber verilir.',
+    openingMissing: 'Tarihi ve saati eksiksiz gir.',
+    create: 'Kapsül oluştur',
+    saved: 'Değişiklikler kaydedildi',
+    discardTitle: 'Değişiklikler silinsin mi?',
+    keepEditing: 'Düzenlemeye devam et',
+  },
+  leave: {
+    action: 'Ayrıl',
+    title: 'Bu kapsülden ayrılmak istiyor musun?',
+    just_leaves: 'Anıların içinde kalır, ama yeni bir davet olmadan kapsülü bir daha göremezsin.',
+    needs_successor:
+      'Tek yöneticisi sensin, bu yüzden kimin devralacağını seç. Anıların içinde kalır.',
+    deletes_capsule:
+      'Tek üyesi sensin. Ayrılırsan kapsül ve içindeki tüm anılar kalıcı olarak silinir.',
+    confirm: 'Kapsülden ayrıl',
+    confirmDelete: 'Kapsülü sil',
+    left: 'Kapsülden ayrıldın',
+    deleted: 'Kapsül silindi',
+  },
+  activity: {
+    title: 'Etkinlik',
+    today: 'Bugün',
+    earlier: 'Öncekileri göster',
+    created: '%{actor} kapsülü oluşturdu',
+    invited: { one: '%{actor} bir davet oluşturdu', other: '%{actor} %{count} davet oluşturdu' },
+    joined: '%{subject} katıldı',
+    role_changed: '%{actor}, %{subject} adlı üyenin rolünü değiştirdi',
+    memory_added: { one: '%{actor} bir anı ekledi', other: '%{actor} %{count} anı ekledi' },
+    approved: {
+      one: '%{actor}, %{subject} adlı üyenin bir anısını onayladı',
+      other: '%{actor}, %{subject} adlı üyenin %{count} anısını onayladı',
+    },
+    left_out: {
+      one: '%{actor}, %{subject} adlı üyenin bir anısını dışarıda bıraktı',
+      other: '%{actor}, %{subject} adlı üyenin %{count} anısını dışarıda bıraktı',
+    },
+    faded: {
+      one: '%{subject} adlı üyenin bir anısı incelenmeden soldu',
+      other: '%{subject} adlı üyenin %{count} anısı incelenmeden soldu',
+    },
+    deleted: { one: '%{actor} bir anı sildi', other: '%{actor} %{count} anı sildi' },
+    sealed: '%{actor} kapsülü mühürledi',
+    opened: 'Kapsül açıldı',
+    date_moved: '%{actor} açılış gününü değiştirdi: %{date}',
+    left: '%{subject} ayrıldı',
+    removed: '%{actor}, %{subject} adlı üyeyi çıkardı',
+    kind: {
+      photo: 'Fotoğraf',
+      video: 'Video',
+      voice: 'Sesli not',
+      letter: 'Mektup',
+    },
+  },
+};

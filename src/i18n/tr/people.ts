@@ -1,3 +1,100 @@
 import type { Catalogue } from '../catalogue';
 
-export const people: Catalogue['people'] = {};
+export const people: Catalogue['people'] = {
+  role: {
+    owner: 'Yönetici',
+    contributor: 'Katılımcı',
+    viewer: 'İzleyici',
+  },
+  can: {
+    owner: 'Kapsülü birlikte yönetir, anı ekler ve inceler',
+    contributor: 'Anı ekler, açılışa kadar yalnızca kendininkileri görür',
+    viewer: 'Yalnızca kapsül açıldıktan sonra bakar',
+  },
+  roleLabel: 'Rol',
+  showAll: 'Tümünü göster (%{count})',
+  requests: {
+    title: 'İstekler',
+    none: 'Katılmayı bekleyen yok.',
+    admit: 'Kabul et',
+    decline: 'Reddet',
+    admitName: 'Kabul et: %{name}',
+    declineName: 'Reddet: %{name}',
+    admitted: '%{name} kabul edildi',
+    declined: 'İstek reddedildi',
+  },
+  members: {
+    title: 'Üyeler',
+    saved: 'Rol kaydedildi',
+    remove: 'Kapsülden çıkar',
+    removeTitle: '%{name} çıkarılsın mı?',
+    removeMessage: 'Bu kapsüle erişimi kalmaz. Eklediği anılar kalır.',
+    removed: '%{name} çıkarıldı',
+  },
+  block: {
+    action: 'Engelle',
+    name: 'Engelle: %{name}',
+    title: '%{name} engellensin mi?',
+    message:
+      "Yönettiğin tüm kapsüllerden çıkarılır ve katılma isteği gönderemez. Engeli Ayarlar'dan kaldırabilirsin.",
+    done: '%{name} engellendi',
+  },
+  invitations: {
+    openTitle: 'Açık davetler',
+    noneOpen: 'Şu an yok. Her davetle bir kişi katılmak isteyebilir.',
+    closedTitle: 'Kapalı davetler',
+    noneClosed: 'Kullanılan, iptal edilen ve süresi dolanlar burada görünür.',
+    state: {
+      open: 'Süresi %{when} doluyor',
+      used: '%{name} kullandı',
+      revoked: 'İptal edildi',
+      expired: 'Süresi doldu',
+    },
+    wrongPins: { one: '%{count} yanlış PIN', other: '%{count} yanlış PIN' },
+    invite: 'Davet et',
+    inviteTitle: 'Birini davet et',
+    create: 'Davet oluştur',
+    title: 'Davet',
+    advice: "Tek kişiliktir. Mümkünse bağlantıyı ve PIN'i ayrı gönder.",
+    copyLink: 'Bağlantıyı kopyala',
+    copyPin: "PIN'i kopyala",
+    copyQr: 'QR kodunu kopyala',
+    copied: {
+      link: 'Bağlantı kopyalandı',
+      pin: 'PIN kopyalandı',
+      qr: 'QR kodu kopyalandı',
+    },
+    copyFailed: 'Burada kopyalamaya izin yok. Bunun yerine metni seç.',
+    revoke: 'Daveti iptal et',
+    revokeTitle: 'Bu davet iptal edilsin mi?',
+    revokeMessage: "Bağlantısı ve PIN'i artık çalışmaz.",
+    revoked: 'Davet iptal edildi',
+  },
+  join: {
+    title: 'Bir kapsüle katıl',
+    pasteIntro: 'Sana gönderilen bağlantıyı yapıştır. Mesajın tamamı da olur.',
+    link: 'Davet bağlantısı',
+    invited: 'Davetlisin',
+    accountIntro: 'Biri seni zaman kapsülüne çağırıyor. Önce bir hesap gerekli; davet seni bekler.',
+    openInApp: 'Telefon uygulamasında aç',
+    pinIntro: 'Davetinle gelen dört rakamı gir.',
+    pin: 'PIN',
+    pinHint: '%{count} yanlış denemeden sonra davet geçersiz olur.',
+    ask: 'Katılmak iste',
+    refusedTitle: 'Bu davet kullanılamıyor',
+    askForAnother: 'Seni davet eden kişiden yenisini iste.',
+    useAnother: 'Başka bir davet kullan',
+    waitingIntro:
+      'İsteğin iletildi. Bir yönetici yanıtlayınca bu ekran ilerler; bu arada kapatabilirsin.',
+    declinedTitle: 'İsteğin reddedildi',
+    server: {
+      title: 'Başka bir sunucudan davet',
+      switchIntro:
+        'Bu kapsül aşağıdaki sunucuda. Yalnızca seni davet edene güveniyorsan devam et: orada oturum açacaksın.',
+      signedInIntro:
+        "%{current} üzerinde oturumun açık ve hesabın orada kalır. Daveti tarayıcıda aç ya da Ayarlar'dan çıkış yapıp yeniden aç.",
+      use: 'Bu sunucuyu kullan',
+      openThere: 'Orada aç',
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { CapsuleSettingsScreen as default } from '@/components/capsule/CapsuleSettingsScreen';

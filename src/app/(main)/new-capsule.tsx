@@ -1,0 +1,1 @@
+export { NewCapsuleScreen as default } from '@/components/capsule/NewCapsuleScreen';

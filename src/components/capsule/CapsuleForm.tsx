@@ -1,0 +1,149 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  Button,
+  confirm,
+  DateTimeField,
+  FailureNotice,
+  Field,
+  FormField,
+  Glass,
+  goBack,
+  Screen,
+  Text,
+} from '@/components/kit';
+import type { Bytes } from '@/crypto/engine';
+import { LIMITS } from '@/domain/limits';
+import { whyNotMoveOpening, whyNotOpenAt } from '@/domain/rules/capsule';
+import { titleField } from '@/domain/text';
+import type { Translate } from '@/i18n/translator';
+import type { CapsuleFields, OpenedCapsule } from '@/services/capsules';
+import { getClient } from '@/state/client';
+import { useNow } from '@/state/hooks';
+import { useFormat, useT } from '@/state/locale';
+
+import { CoverField } from './CoverField';
+
+function noonInAYear(now: number): number {
+  const moment = new Date(now);
+  moment.setFullYear(moment.getFullYear() + 1);
+  return moment.setHours(12, 0, 0, 0);
+}
+
+/** A time that stays as it was saved passes, so that a title can be changed in the last hour. */
+function describeOpeningProblem(t: Translate, opensAt: number | null, saved?: number): string {
+  if (opensAt === null) return t('capsule.form.openingMissing');
+  const objection = opensAt !== saved && whyNotOpenAt(opensAt, getClient().clock.now());
+  return objection ? t(`failures.${objection}`) : '';
+}
+
+interface CapsuleFormProps {
+  /** Left out for a new one. */
+  capsule?: OpenedCapsule;
+  /** `changes` holds only what was touched, so that another owner's edit is not undone. */
+  onSubmit(fields: CapsuleFields, changes: Partial<CapsuleFields>): Promise<void>;
+}
+
+export function CapsuleForm({ capsule, onSubmit }: CapsuleFormProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const [failure, setFailure] = useState<unknown>();
+  const [cover, setCover] = useState<Bytes | null>();
+  const [initial] = useState(() => ({
+    title: capsule?.title ?? '',
+    opensAt: capsule ? Date.parse(capsule.opensAt) : noonInAYear(now),
+  }));
+  const savedOpening = capsule && initial.opensAt;
+
+  const schema = z.object({
+    title: titleField,
+    opensAt: z
+      .number()
+      .nullable()
+      .superRefine((opensAt, context) => {
+        const problem = describeOpeningProblem(t, opensAt, savedOpening);
+        if (problem) context.addIssue(problem);
+      })
+      .pipe(z.number()),
+  });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: initial,
+  });
+  const { field: opening, fieldState } = useController({ control, name: 'opensAt' });
+  const isChanged = formState.isDirty || cover !== undefined;
+  const isMoving = capsule && opening.value !== savedOpening;
+  const timeLeft = (opening.value ?? now) - now;
+
+  const submit = handleSubmit(async ({ title, opensAt }) => {
+    setFailure(undefined);
+    const changes = {
+      title: title === initial.title ? undefined : title,
+      opensAt: opensAt === initial.opensAt ? undefined : opensAt,
+      cover,
+    };
+    await onSubmit({ title, opensAt, cover: cover ?? null }, changes).catch(setFailure);
+  });
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: t('capsule.form.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('capsule.form.keepEditing'),
+      isDanger: true,
+    };
+    if (!isChanged || (await confirm(question))) goBack();
+  }
+
+  return (
+    <Screen
+      back={leave}
+      title={t(capsule ? 'capsule.form.settingsTitle' : 'capsule.form.newTitle')}
+      footer={
+        <>
+          <FailureNotice error={failure} />
+          <Button
+            label={t(capsule ? 'common.save' : 'capsule.form.create')}
+            isBusy={formState.isSubmitting}
+            isDisabled={Boolean(capsule) && !isChanged}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Glass isPadded>
+        <FormField
+          control={control}
+          name="title"
+          label={t('capsule.form.title')}
+          placeholder={t('capsule.form.titleExample')}
+          limit={LIMITS.titleCharacters}
+        />
+        {capsule && whyNotMoveOpening(capsule) ? (
+          <Field label={t('capsule.form.opening')} hint={t('failures.capsule_open')}>
+            <Text variant="label">{format.dateTime(capsule.opensAt)}</Text>
+          </Field>
+        ) : (
+          <DateTimeField
+            label={t('capsule.form.opening')}
+            value={opening.value === null ? null : new Date(opening.value)}
+            onChange={(moment) => opening.onChange(moment?.getTime() ?? null)}
+            error={fieldState.error?.message}
+            hint={
+              timeLeft > 0
+                ? t(isMoving ? 'capsule.form.movingHint' : 'capsule.form.openingHint', {
+                    when: format.timeUntil(timeLeft),
+                  })
+                : undefined
+            }
+          />
+        )}
+      </Glass>
+      <CoverField capsule={capsule} onChange={setCover} />
+    </Screen>
+  );
+}

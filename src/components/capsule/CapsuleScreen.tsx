@@ -1,0 +1,79 @@
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemoryGrid } from '@/components/grid/MemoryGrid';
+import { Button, Notice, RowGroup, Screen } from '@/components/kit';
+import { OutboxBanner } from '@/components/outbox/OutboxBanner';
+import { whyNotAdd, whyNotReview } from '@/domain/rules/memory';
+import { memoryScope, whyNotSeeContent } from '@/domain/rules/visibility';
+import type { OpenedCapsule } from '@/services/capsules';
+import { useT } from '@/state/locale';
+import { useOpensOnTime } from '@/state/useOpensOnTime';
+import { markCapsuleViewed } from '@/state/viewedCapsules';
+import { spacing } from '@/theme';
+
+import { CapsuleMenu } from './CapsuleMenu';
+import { Hero } from './Hero';
+import { RequestsRow, ReviewRow } from './ownerTasks';
+import { WithCapsule } from './WithCapsule';
+
+function Overview({ capsule, hasGrid }: { capsule: OpenedCapsule; hasGrid: boolean }): ReactNode {
+  const t = useT();
+  const mayReview = !whyNotReview(capsule);
+  const hasRequests = capsule.counts.requests > 0;
+  const note = capsule.state === 'sealed' ? 'capsule.sealedNote' : 'capsule.viewerNote';
+  return (
+    <View style={styles.overview}>
+      <Hero capsule={capsule} hasCover={!hasGrid} />
+      {(mayReview || hasRequests) && (
+        <RowGroup>
+          {mayReview && <ReviewRow capsule={capsule} />}
+          {hasRequests && <RequestsRow capsule={capsule} />}
+        </RowGroup>
+      )}
+      <OutboxBanner capsuleId={capsule.id} />
+      {!hasGrid && <Notice icon="lock-closed-outline" message={t(note)} />}
+    </View>
+  );
+}
+
+function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
+  const t = useT();
+  const { id } = capsule;
+  useOpensOnTime(capsule);
+  useFocusEffect(useCallback(() => markCapsuleViewed(id), [id]));
+
+  const hasGrid = memoryScope(capsule).own && !whyNotSeeContent(capsule);
+  const overview = <Overview capsule={capsule} hasGrid={hasGrid} />;
+  return (
+    <Screen
+      back
+      eyebrow={hasGrid ? t(`capsule.state.${capsule.state}`) : undefined}
+      title={capsule.title ?? t('capsule.untitled')}
+      tools={<CapsuleMenu capsule={capsule} />}
+      body={hasGrid ? 'list' : 'scroll'}
+      floating={
+        !whyNotAdd(capsule) && (
+          <Button
+            icon="add"
+            label={t('common.addMemory')}
+            onPress={() => router.push(`/add?capsuleId=${id}`)}
+            style={styles.add}
+          />
+        )
+      }
+    >
+      {hasGrid ? <MemoryGrid capsule={capsule} header={overview} /> : overview}
+    </Screen>
+  );
+}
+
+export function CapsuleScreen(): ReactNode {
+  return <WithCapsule>{(capsule) => <Capsule capsule={capsule} />}</WithCapsule>;
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md },
+  add: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { CapsuleFields } from '@/services/capsules';
+import { useCreateCapsuleMutation } from '@/state/capsuleChanges';
+import { markCapsuleViewed } from '@/state/viewedCapsules';
+
+import { CapsuleForm } from './CapsuleForm';
+
+export function NewCapsuleScreen(): ReactNode {
+  const [create] = useCreateCapsuleMutation();
+
+  async function submit(fields: CapsuleFields): Promise<void> {
+    const { id } = await create(fields).unwrap();
+    markCapsuleViewed(id);
+    // So that going back from People arrives in the capsule.
+    router.replace(`/capsule/${id}`);
+    router.push(`/capsule/${id}/people`);
+  }
+
+  return <CapsuleForm onSubmit={submit} />;
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Row } from '@/components/kit';
+import { whyNotReview } from '@/domain/rules/memory';
+import type { OpenedCapsule } from '@/services/capsules';
+import { useNow } from '@/state/hooks';
+import { useFormat, useT } from '@/state/locale';
+
+interface TaskProps {
+  capsule: OpenedCapsule;
+}
+
+export function hasWaitingMemories(capsule: OpenedCapsule): boolean {
+  return !whyNotReview(capsule) && capsule.counts.byReview.pending > 0;
+}
+
+export function ReviewRow({ capsule: { id, counts, firstFadeAt } }: TaskProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const count = counts.byReview.pending;
+  const words = firstFadeAt
+    ? {
+        title: t('capsule.tasks.waiting', { count }),
+        detail: t('capsule.tasks.firstFade', {
+          count,
+          when: format.timeUntil(Date.parse(firstFadeAt) - now),
+        }),
+      }
+    : { title: t('capsule.tasks.reviewAndSeal'), detail: t('capsule.tasks.nothingWaiting') };
+  return (
+    <Row
+      {...words}
+      icon={firstFadeAt ? 'hourglass-outline' : 'checkmark-done-outline'}
+      onPress={() => router.push(`/capsule/${id}/review`)}
+      testID="to-review"
+    />
+  );
+}
+
+export function RequestsRow({ capsule: { id, counts } }: TaskProps): ReactNode {
+  const t = useT();
+  return (
+    <Row
+      icon="person-add-outline"
+      title={t('capsule.tasks.requests', { count: counts.requests })}
+      onPress={() => router.push(`/capsule/${id}/people`)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useResumeInvitation } from '@/components/join/useResumeInvitation';
+import { Button, Dock, EmptyState, FailureState, Screen, Spinner } from '@/components/kit';
+import { OutboxBanner } from '@/components/outbox/OutboxBanner';
+import { useCapsulesQuery } from '@/state/capsuleQueries';
+import { useT } from '@/state/locale';
+import { spacing } from '@/theme';
+
+import { CapsuleCard } from './CapsuleCard';
+import { OwnRequests } from './OwnRequests';
+
+const create = (): void => router.push('/new-capsule');
+const join = (): void => router.push('/join');
+
+function Capsules(): ReactNode {
+  const t = useT();
+  const { data: capsules, error, refetch } = useCapsulesQuery();
+  if (!capsules) return error ? <FailureState error={error} onRetry={refetch} /> : <Spinner />;
+
+  if (capsules.length === 0) {
+    return (
+      <EmptyState
+        icon="hourglass-outline"
+        title={t('capsule.home.emptyTitle')}
+        message={t('capsule.home.emptyMessage')}
+      >
+        <Button label={t('capsule.home.createFirst')} onPress={create} />
+        <Button variant="soft" label={t('capsule.home.joinWithInvitation')} onPress={join} />
+      </EmptyState>
+    );
+  }
+
+  const action = { variant: 'soft', isCompact: true, style: styles.action } as const;
+  return (
+    <>
+      <View style={styles.actions}>
+        <Button {...action} icon="add" label={t('capsule.form.newTitle')} onPress={create} />
+        <Button {...action} icon="enter-outline" label={t('capsule.home.join')} onPress={join} />
+      </View>
+      {capsules.map((capsule) => (
+        <CapsuleCard key={capsule.id} capsule={capsule} />
+      ))}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const t = useT();
+  useResumeInvitation();
+  return (
+    <Screen
+      eyebrow={t('common.appName')}
+      title={t('capsule.home.title')}
+      floating={<Dock current="home" />}
+    >
+      <OutboxBanner />
+      <OwnRequests />
+      <Capsules />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
