@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 
-import { type ReceivedInvitation, receivedInvitation } from '@/services/receivedInvitation';
+import { serverAddress } from '@/platform/serverAddress';
+import {
+  readInvitation,
+  type ReceivedInvitation,
+  receivedInvitation,
+} from '@/services/receivedInvitation';
 
 import { getClient } from './client';
 import { createSignal, useSignal } from './signal';
@@ -29,6 +34,13 @@ export async function holdInvitation(invitation: ReceivedInvitation): Promise<vo
 export async function dropInvitation(): Promise<void> {
   pending.set(null);
   await getClient().adapters.secrets.remove(SECRET_NAME).catch(ignore);
+}
+
+/** Takes the invitation out of a link that opened the app, and gives an address without its secret. */
+export async function receiveLink(link: string): Promise<'/join' | '/join?badLink=1'> {
+  const invitation = readInvitation(link, serverAddress.get());
+  await (invitation ? holdInvitation(invitation) : dropInvitation());
+  return invitation ? '/join' : '/join?badLink=1';
 }
 
 /** The invitation that was opened but not used yet. Undefined until the store has been read. */

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Button, CenteredScreen, Glass, Text } from '@/components/kit';
+import { serverAddress } from '@/platform/serverAddress';
+import { invitationLink } from '@/services/invitationLink';
+import type { ReceivedInvitation } from '@/services/receivedInvitation';
+import { useUserId } from '@/state/hooks';
+import { useT } from '@/state/locale';
+import { holdInvitation } from '@/state/pendingInvitation';
+
+import { leaveJoin } from './leaveJoin';
+
+/** The app changes servers only when asked to, and never while it holds a session to give away. */
+export function OtherServerStep({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
+  const t = useT();
+  const isSignedIn = Boolean(useUserId());
+  const { server, secret } = invitation;
+
+  function switchServer(): void {
+    serverAddress.set?.(server);
+    // A new object, so that the screen looks at the address again.
+    void holdInvitation({ server, secret });
+  }
+
+  const openInBrowser = (): unknown => Linking.openURL(invitationLink(server, secret));
+  const canSwitch = serverAddress.set && !isSignedIn;
+  return (
+    <CenteredScreen
+      back={leaveJoin}
+      title={t(serverAddress.get() ? 'people.join.server.title' : 'people.join.invited')}
+      intro={
+        isSignedIn
+          ? t('people.join.server.signedInIntro', { current: serverAddress.get() })
+          : t('people.join.server.switchIntro')
+      }
+    >
+      <Glass isPadded>
+        <Text variant="subtitle" isCentered>
+          {server}
+        </Text>
+        <Button
+          label={t(canSwitch ? 'people.join.server.use' : 'people.join.server.openThere')}
+          onPress={canSwitch ? switchServer : openInBrowser}
+        />
+      </Glass>
+    </CenteredScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+
+import { VERBATIM } from '@/components/account/fields';
+import { Button, CenteredScreen, Glass, TextField } from '@/components/kit';
+import { serverAddress } from '@/platform/serverAddress';
+import { readInvitation } from '@/services/receivedInvitation';
+import { useT } from '@/state/locale';
+import { holdInvitation } from '@/state/pendingInvitation';
+
+/** `isAfterBadLink`: the person came by a link that had lost some of its characters. */
+export function PasteStep({ isAfterBadLink }: { isAfterBadLink: boolean }): ReactNode {
+  const t = useT();
+  const [text, setText] = useState('');
+  const [isRefused, setIsRefused] = useState(isAfterBadLink);
+
+  function submit(): void {
+    const invitation = readInvitation(text, serverAddress.get());
+    if (invitation) void holdInvitation(invitation);
+    else setIsRefused(true);
+  }
+
+  return (
+    <CenteredScreen back title={t('people.join.title')} intro={t('people.join.pasteIntro')}>
+      <Glass isPadded>
+        <TextField
+          {...VERBATIM}
+          multiline
+          label={t('people.join.link')}
+          value={text}
+          onChangeText={(typed) => {
+            setText(typed);
+            setIsRefused(false);
+          }}
+          error={isRefused ? t('failures.bad_link') : undefined}
+        />
+        <Button label={t('common.continue')} onPress={submit} />
+      </Glass>
+    </CenteredScreen>
+  );
+}

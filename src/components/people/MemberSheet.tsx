@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+
+import {
+  Button,
+  confirm,
+  FailureNotice,
+  Row,
+  RowGroup,
+  Sheet,
+  showFailure,
+  showToast,
+} from '@/components/kit';
+import type { Membership } from '@/domain/api/people';
+import type { Role } from '@/domain/model';
+import type { Objection } from '@/domain/refusals';
+import { whyNotChangeRole, whyNotRemove } from '@/domain/rules/people';
+import type { OpenedCapsule } from '@/services/capsules';
+import { useFormat, useT } from '@/state/locale';
+import { useChangeRoleMutation, useRemoveMemberMutation } from '@/state/peopleQueries';
+
+import { RoleChoice } from './RoleChoice';
+import { useBlocking } from './useBlocking';
+
+interface MemberSheetProps {
+  capsule: OpenedCapsule;
+  member: Membership;
+  onClose(): void;
+}
+
+export function MemberSheet({ capsule, member, onClose }: MemberSheetProps): ReactNode {
+  const t = useT();
+  const name = useFormat().personName(member.person);
+  const [chosen, setChosen] = useState<Role>();
+  const [changeRole, { isLoading, error }] = useChangeRoleMutation();
+  const [removeMember] = useRemoveMemberMutation();
+  const block = useBlocking(member.person);
+  const isSelf = member.id === capsule.membershipId;
+
+  const whyNot = (to: Role): Objection =>
+    to === member.role
+      ? null
+      : whyNotChangeRole(capsule, { from: member.role, to }, capsule.counts);
+  // A choice can become blocked while the sheet is open, when another owner steps down.
+  const role = chosen && !whyNot(chosen) ? chosen : member.role;
+
+  async function save(): Promise<void> {
+    if ((await changeRole({ ...member, role })).error) return;
+    onClose();
+    showToast(t('people.members.saved'));
+  }
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: t('people.members.removeTitle', { name }),
+      message: t('people.members.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDanger: true,
+    });
+    if (!isSure) return;
+    const result = await removeMember(member);
+    if (result.error) return showFailure(result.error);
+    onClose();
+    showToast(t('people.members.removed', { name }));
+  }
+
+  return (
+    <Sheet
+      title={name}
+      onClose={onClose}
+      footer={
+        <>
+          <FailureNotice error={error} />
+          <Button
+            label={t('common.save')}
+            isBusy={isLoading}
+            isDisabled={role === member.role}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <RoleChoice value={role} onChange={setChosen} whyNot={whyNot} />
+      {!isSelf && (
+        <RowGroup isInner>
+          {!whyNotRemove(capsule, { isSelf }) && (
+            <Row
+              isDanger
+              icon="person-remove-outline"
+              title={t('people.members.remove')}
+              trailing={null}
+              onPress={remove}
+            />
+          )}
+          <Row
+            isDanger
+            icon="ban-outline"
+            title={t('people.block.action')}
+            trailing={null}
+            onPress={async () => (await block()) && onClose()}
+          />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}
