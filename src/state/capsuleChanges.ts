@@ -19,7 +19,7 @@ export const { useCreateCapsuleMutation, useUpdateCapsuleMutation, useLeaveCapsu
           ],
         },
       ),
-      leaveCapsule: build.mutation<null, { id: string; successorId?: string }>({
+      leaveCapsule: build.mutation<unknown, { id: string; successorId?: string }>({
         queryFn: viaClient(({ capsules }, { id, successorId }) =>
           capsules.leave(id, successorId).then(() => null),
         ),

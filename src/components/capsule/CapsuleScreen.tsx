@@ -2,7 +2,6 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemoryGrid } from '@/components/grid/MemoryGrid';
 import { Button, Notice, RowGroup, Screen } from '@/components/kit';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
 import { whyNotAdd, whyNotReview } from '@/domain/rules/memory';
@@ -52,7 +51,6 @@ function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
       eyebrow={hasGrid ? t(`capsule.state.${capsule.state}`) : undefined}
       title={capsule.title ?? t('capsule.untitled')}
       tools={<CapsuleMenu capsule={capsule} />}
-      body={hasGrid ? 'list' : 'scroll'}
       floating={
         !whyNotAdd(capsule) && (
           <Button
@@ -64,7 +62,7 @@ function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
         )
       }
     >
-      {hasGrid ? <MemoryGrid capsule={capsule} header={overview} /> : overview}
+      {overview}
     </Screen>
   );
 }
