@@ -1,8 +1,12 @@
+import { Paths } from 'expo-file-system';
 import pLimit from 'p-limit';
 
 import type { Bytes } from '@/crypto/engine';
+import { MIB } from '@/domain/limits';
+import { photoFaultReason } from '@/services/photo/fault';
 import { prepareCover, type PreparedPhoto, preparePhoto } from '@/services/photo/preparePhoto';
 import type { PickedFile } from '@/services/pickedFile';
+import { Problem } from '@/services/problems';
 
 import { cipher } from './device/cipher.native';
 import { renderer } from './photo/renderer.native';
@@ -12,11 +16,20 @@ export const PHOTO_LOOKAHEAD = 2;
 
 /** A 48 MP photo is 200 MB once decoded. */
 const oneAtATime = pLimit(1);
+const SPARE_BYTES = 32 * MIB;
+
+/** The manipulator works from file to file, and its errors do not say when the disk is the cause. */
+function inTurn<Result>({ source }: PickedFile, work: () => Promise<Result>): Promise<Result> {
+  return oneAtATime(work).catch((cause: unknown) => {
+    const isFull = !photoFaultReason(cause) && Paths.availableDiskSpace < source.size + SPARE_BYTES;
+    throw isFull ? new Problem('device_full', { cause }) : cause;
+  });
+}
 
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto> {
-  return oneAtATime(() => preparePhoto(file.source, { renderer, sha256: cipher.sha256 }));
+  return inTurn(file, () => preparePhoto(file.source, { renderer, sha256: cipher.sha256 }));
 }
 
 export function preparePickedCover(file: PickedFile): Promise<Bytes> {
-  return oneAtATime(() => prepareCover(file.source, renderer));
+  return inTurn(file, () => prepareCover(file.source, renderer));
 }

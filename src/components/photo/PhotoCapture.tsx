@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button, Glass, Notice, PermissionNotice, Text } from '@/components/kit';
 import { LIMITS } from '@/domain/limits';
@@ -9,16 +9,24 @@ import {
   takeInterruptedPick,
   watchIncomingFiles,
 } from '@/platform/mediaPicker';
-import type { PickRequest } from '@/services/pickedFile';
+import { Webcam } from '@/platform/Webcam';
+import type { PickRequest, PickResult } from '@/services/pickedFile';
 import { useT } from '@/state/locale';
 import { colors, radii, spacing } from '@/theme';
 
 import { IntakeProgress, LimitNotice, SkippedNotice } from './IntakeStatus';
 import { PhotoPrints } from './PhotoPrints';
 import { type PhotoIntakeProps, usePhotoIntake } from './usePhotoIntake';
+import { WebcamModal } from './WebcamModal';
 
 type Origin = PickRequest['from'];
 type Trouble = 'denied' | 'pickerFailed' | 'cameraFailed';
+
+/**
+ * A phone's picker closes at once, and may then spend a while fetching photos from the cloud. A
+ * browser's has no such wait, and an older one never says that it was cancelled.
+ */
+const showsWait = Platform.OS !== 'web';
 
 export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
   const t = useT();
@@ -33,18 +41,22 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
     takeInterruptedPick('photo').then(add, () => setTrouble('pickerFailed'));
   }, [add]);
 
-  async function pick(from: Origin): Promise<void> {
-    setTrouble(null);
-    // A phone's picker closes at once, and then may spend a while fetching photos from the cloud.
-    setOpenPicker(from);
-    try {
-      const result = await pickMedia({ kind: 'photo', from, limit: props.room });
-      if (result.outcome === 'picked') add(result.files);
-      if (result.outcome === 'denied') setTrouble('denied');
-    } catch {
-      setTrouble(from === 'camera' ? 'cameraFailed' : 'pickerFailed');
-    }
+  function finish(result: PickResult): void {
     setOpenPicker(null);
+    if (result.outcome === 'picked') add(result.files);
+    if (result.outcome === 'denied') setTrouble('denied');
+  }
+
+  function fail(from: Origin): void {
+    setOpenPicker(null);
+    setTrouble(from === 'camera' ? 'cameraFailed' : 'pickerFailed');
+  }
+
+  function pick(from: Origin): void {
+    setTrouble(null);
+    setOpenPicker(from);
+    if (from === 'camera' && Webcam) return;
+    pickMedia({ kind: 'photo', from, limit: props.room }).then(finish, () => fail(from));
   }
 
   const isBusy = settled < total;
@@ -55,8 +67,8 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
         variant={isFirst ? 'graphite' : 'soft'}
         icon="images-outline"
         label={t(isFirst ? 'photo.choose' : 'photo.chooseMore')}
-        isBusy={openPicker === 'library'}
-        onPress={() => void pick('library')}
+        isBusy={showsWait && openPicker === 'library'}
+        onPress={() => pick('library')}
         style={!isFirst && styles.shared}
         testID="choose-photos"
       />
@@ -64,8 +76,8 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
         variant="soft"
         icon="camera-outline"
         label={t(isFirst ? 'photo.take' : 'photo.camera')}
-        isBusy={openPicker === 'camera'}
-        onPress={() => void pick('camera')}
+        isBusy={showsWait && openPicker === 'camera'}
+        onPress={() => pick('camera')}
         style={!isFirst && styles.shared}
         testID="take-photo"
       />
@@ -84,6 +96,9 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
       {trouble === 'denied' && <PermissionNotice permission="camera" />}
       {trouble && trouble !== 'denied' && <Notice tone="danger" message={t(`photo.${trouble}`)} />}
       <SkippedNotice skipped={skipped} onDismiss={dismissSkipped} />
+      {Webcam && openPicker === 'camera' && (
+        <WebcamModal onResult={finish} onFailure={() => fail('camera')} />
+      )}
     </View>
   );
 }

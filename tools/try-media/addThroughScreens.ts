@@ -1,0 +1,57 @@
+import { openAsBlob } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+
+import { MINUTE } from '@/domain/time';
+import { translatorFor } from '@/i18n/translator';
+import { sourceFromBlob } from '@/services/byteSource';
+import { photoFaultReason } from '@/services/photo/fault';
+import { detectFormat, SIGNATURE_BYTES } from '@/services/photo/format';
+
+/** Time for the largest clip on a slow machine. */
+export const PATIENCE = { timeout: 10 * MINUTE };
+
+const t = translatorFor('en');
+
+/** The tab that a person would try: by content, and by name for a file that is neither. */
+async function tabFor(file: string) {
+  const start = await sourceFromBlob(await openAsBlob(file)).read(0, SIGNATURE_BYTES);
+  try {
+    detectFormat(start);
+    return 'photo';
+  } catch (error) {
+    const isNamedLikeVideo = /\.(mp4|m4v|mov|qt|3g[p2]|webm|mkv|avi|m2?ts|mpe?g|wmv)$/i.test(file);
+    return photoFaultReason(error) === 'is_a_video' || isNamedLikeVideo ? 'video' : 'photo';
+  }
+}
+
+/** Picks a file on an open Add Memory screen, presses Add if it can, and gives the app's answer. */
+export async function addThroughScreens(page: Page, file: string) {
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  const tab = await tabFor(file);
+  await page.getByRole('tab', { name: t(`capture.kind.${tab}`) }).click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(t(`${tab}.choose`)).click(),
+  ]);
+  await chooser.setFiles(file);
+
+  const add = page.getByTestId('add-to-capsule').and(button(t('capture.add')));
+  const alert = page.getByRole('alert').first();
+  await add.or(alert).first().waitFor(PATIENCE);
+  if (await alert.isVisible()) {
+    const result = (await button(t('video.tooLong.trim')).isVisible()) ? 'trim' : 'refused';
+    const labels = await alert.getByRole('button').allInnerTexts();
+    // Icons are characters of a private font.
+    const lines = (await alert.innerText()).split('\n').filter((line) => /\p{L}/u.test(line));
+    const sentences = lines.filter((line) => !labels.some((label) => label.endsWith(line)));
+    return { result, message: sentences.map(asSentence).join(' ') } as const;
+  }
+
+  await add.click();
+  const message = t('capture.added', { count: 1 });
+  await page.getByText(message).waitFor(PATIENCE);
+  return { result: tab, message } as const;
+}
+
+const asSentence = (line: string) => (line.endsWith('.') ? line : `${line}.`);
