@@ -1,4 +1,5 @@
 import { openAsBlob } from 'node:fs';
+import { basename } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
@@ -37,7 +38,8 @@ export async function addThroughScreens(page: Page, file: string) {
   await chooser.setFiles(file);
 
   const add = page.getByTestId('add-to-capsule').and(button(t('capture.add')));
-  const alert = page.getByRole('alert').first();
+  // Toasts are alerts too, but only a refusal names the file.
+  const alert = page.getByRole('alert').filter({ hasText: basename(file) });
   await add.or(alert).first().waitFor(PATIENCE);
   if (await alert.isVisible()) {
     const result = (await button(t('video.tooLong.trim')).isVisible()) ? 'trim' : 'refused';

@@ -1,0 +1,182 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import {
+  cameraPhoto,
+  CLIP,
+  ORIENTATIONS,
+  pngClaiming,
+  quarterColours,
+  quarters,
+  SECRET_PLACE,
+  UPRIGHT,
+} from '../support/photoFiles';
+import { expect, expectAccessible } from './support/fixtures';
+import { type Arrived, choosePhotos, test } from './support/photoPicking';
+
+async function sizeOf(file: Uint8Array) {
+  const { width, height } = (await sharp(file).metadata()).autoOrient;
+  return [width, height];
+}
+
+async function expectUprightAndClean({ parts }: Arrived) {
+  for (const part of Object.values(parts)) {
+    expect(await quarterColours(part)).toEqual(UPRIGHT);
+    expect(Buffer.from(part).includes(SECRET_PLACE)).toBe(false);
+  }
+}
+
+test('all eight orientations arrive upright, dated, pixel for pixel and with no location', async ({
+  photoTab: { page, add },
+}) => {
+  const files = await Promise.all(
+    ORIENTATIONS.map((orientation) => {
+      // Large enough to be decoded at half size.
+      const image = quarters({ width: 3301, height: 1501, grain: orientation });
+      return cameraPhoto({ orientation, image, takenAt: `2021:07:0${orientation} 23:30:00` });
+    }),
+  );
+  await choosePhotos(page, Object.fromEntries(files.map((file, index) => [`${index}.jpg`, file])));
+
+  const arrived = (await add(8)).sort((a, b) => a.takenDay.localeCompare(b.takenDay));
+  for (const [index, photo] of arrived.entries()) {
+    expect(photo).toMatchObject({
+      takenDay: `2021-07-0${index + 1}`,
+      content: { width: 3301, height: 1501 },
+    });
+    await expectUprightAndClean(photo);
+    expect(await sizeOf(photo.parts.preview)).toEqual([1600, 728]);
+    expect(await sizeOf(photo.parts.thumbnail)).toEqual([512, 233]);
+    expect(files[index].subarray(-50_000).equals(photo.parts.full.subarray(-50_000))).toBe(true);
+    const { icc } = await sharp(files[index]).metadata();
+    expect((await sharp(photo.parts.preview).metadata()).icc).toEqual(icc);
+  }
+});
+
+test('a file is what its content says, whatever its name', async ({ photoTab: { page, add } }) => {
+  const day = (number: number) => `2020:01:0${number} 12:00:00`;
+  await choosePhotos(page, {
+    'really-png.jpg': cameraPhoto({ format: 'png', orientation: 7, takenAt: day(1) }),
+    'really-webp.heic': cameraPhoto({ format: 'webp', takenAt: day(2) }),
+    'turned-webp': cameraPhoto({ format: 'webp', orientation: 6, takenAt: day(3) }),
+    'really-avif.png': cameraPhoto({ format: 'avif', takenAt: day(4) }),
+    'motion.MP.txt': Buffer.concat([await cameraPhoto({ takenAt: day(5) }), CLIP]),
+    'undated.gif': quarters().gif().toBuffer(),
+    'print.jpg': quarters().toColourspace('cmyk').jpeg().toBuffer(),
+  });
+  const arrived = (await add(7)).sort((a, b) => a.takenDay.localeCompare(b.takenDay));
+  expect(arrived.map(({ content }) => content.mimeType.replace('image/', '')).join()).toBe(
+    'png,webp,jpeg,jpeg,jpeg,jpeg,jpeg',
+  );
+  for (const photo of arrived) await expectUprightAndClean(photo);
+});
+
+test('48 MP keeps its size, a panorama fills its tile, and transparency is white', async ({
+  photoTab: { page, add },
+}) => {
+  const enlarged = async (width: number, height: number) =>
+    sharp(await quarters().png().toBuffer())
+      .resize(width, height, { fit: 'fill' })
+      .jpeg()
+      .toBuffer();
+  const clear = { width: 40, height: 40, channels: 4, background: '#00000000' } as const;
+  await choosePhotos(page, {
+    'sticker.png': sharp({ create: clear }).png().toBuffer(),
+    'large.jpg': enlarged(8064, 6048),
+    'panorama.jpg': enlarged(16_000, 1600),
+  });
+
+  const [sticker, large, panorama] = (await add(3)).sort(
+    (a, b) => a.content.width - b.content.width,
+  );
+  expect(await quarterColours(sticker.parts.thumbnail)).toEqual(Array(4).fill('white'));
+  expect(await sizeOf(large.parts.full)).toEqual([8064, 6048]);
+  expect(await sizeOf(panorama.parts.preview)).toEqual([1600, 160]);
+  expect(await sizeOf(panorama.parts.thumbnail)).toEqual([512, 341]);
+  for (const photo of [large, panorama]) await expectUprightAndClean(photo);
+});
+
+test('bad files are named with their cause, and the rest of the batch and the draft stay', async ({
+  photoTab: { page, add },
+}) => {
+  await page.getByLabel('Caption').fill('Kept through it all');
+  await choosePhotos(page, {
+    'first.jpg': cameraPhoto(),
+    'empty.jpg': Buffer.alloc(0),
+    'half.jpg': (await cameraPhoto()).subarray(0, -300),
+    '<b>notes.jpg': Buffer.from('Dear diary'),
+    'clip.jpg': CLIP,
+    'bomb.png': pngClaiming(60_000, 60_000),
+    'hollow.png': pngClaiming(300, 300),
+    'last.jpg': cameraPhoto({ image: quarters({ grain: 2 }) }),
+  });
+
+  const alert = page.getByRole('alert').filter({ hasText: '6 files could not be added' });
+  for (const line of [
+    'empty.jpg: The file is empty.',
+    'half.jpg: The file is cut off.',
+    '<b>notes.jpg: This is not a photo.',
+    'clip.jpg: This is a video.',
+    'bomb.png: The photo is too large. It can have up to 210 megapixels.',
+    'hollow.png: The file is damaged',
+  ]) {
+    await expect(alert).toContainText(line);
+  }
+  await expectAccessible(page);
+  expect(await add(2)).toMatchObject(Array(2).fill({ caption: 'Kept through it all' }));
+});
+
+test('of more than 50 the first 50 are kept, and the screen says so', async ({
+  photoTab: { page, add },
+}) => {
+  const widths = Array.from({ length: 53 }, (_, index) => 10 + index);
+  const files = widths.map((width) => [`${width}.jpg`, quarters({ width }).jpeg().toBuffer()]);
+  await choosePhotos(page, Object.fromEntries(files));
+  await expect(page.getByText('so the first 50 were kept')).toBeVisible();
+  await expect(page.getByTestId('choose-photos')).toBeHidden();
+  const arrived = (await add(50)).map(({ content }) => content.width);
+  expect(arrived.sort((a, b) => a - b)).toEqual(widths.slice(0, 50));
+});
+
+function sendFile(page: Page, type: 'dragenter' | 'drop' | 'paste', file: Buffer) {
+  return page.evaluate(
+    ({ type, bytes }) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], 'image.png'));
+      document.body.dispatchEvent(
+        type === 'paste'
+          ? new ClipboardEvent(type, { clipboardData: data, bubbles: true })
+          : new DragEvent(type, { dataTransfer: data, bubbles: true }),
+      );
+    },
+    { type, bytes: [...file] },
+  );
+}
+
+test('photos can be dropped, pasted and taken with the camera', async ({
+  photoTab: { page, add },
+}) => {
+  await expectAccessible(page);
+  const dropped = await quarters({ width: 20 }).png().toBuffer();
+  await sendFile(page, 'dragenter', dropped);
+  await expect(page.getByText('Drop to add')).toBeVisible();
+  await sendFile(page, 'drop', dropped);
+  await sendFile(page, 'paste', await quarters({ width: 30 }).png().toBuffer());
+  await expect(page.getByTestId('strip-count')).toHaveText('2 photos');
+  await expect(page.getByText('Drop to add')).toBeHidden();
+
+  await page.getByTestId('take-photo').click();
+  await page.getByRole('button', { name: 'Take the photo' }).click();
+  const [first, second, shot] = (await add(3))
+    .map(({ content }) => content.width)
+    .sort((a, b) => a - b);
+  expect([first, second]).toEqual([20, 30]);
+  expect(shot).toBeGreaterThanOrEqual(640);
+});
+
+test('a denied camera explains itself', async ({ world, visit }) => {
+  const ada = await world.person('Ada');
+  const page = await visit(ada, `/add?capsuleId=${await ada.createCapsule()}`, { permissions: [] });
+  await page.getByTestId('take-photo').click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+});
