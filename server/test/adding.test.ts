@@ -225,6 +225,8 @@ describe('deleting and clearing away', () => {
     await server.runJobs();
     await upload(owner, draft, uploads);
 
+    // Also moves it from where an S3 upload lands to its own key.
+    expect(await sizesOf(server, keys)).toEqual([draft.content.length]);
     await server.runJobs();
     expect(await sizesOf(server, keys)).toEqual([draft.content.length]);
     server.clock.advance(ORPHAN_GRACE_MS);

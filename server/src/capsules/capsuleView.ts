@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Capsule } from '@/domain/api/capsules';
 import type { Page } from '@/domain/api/route';
@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { pageBySequence, type PageRequest } from '../http/paging';
 import { IS_PENDING, isCommittedVia } from '../memories/visibility';
 import { found, personAt } from '../queries';
-import type { Row } from '../tables';
+import type { Row, Tables } from '../tables';
 import { bringUpToDate } from './locking';
 import { isBehindClock } from './opening';
 
@@ -35,8 +35,14 @@ interface CapsuleRow extends Row<'capsules'> {
   first_own_fade_at: Date | null;
 }
 
+type CapsuleQuery = SelectQueryBuilder<
+  Tables & { mine: Tables['memberships'] },
+  'mine' | 'capsules',
+  CapsuleRow
+>;
+
 /** One statement, whose cost does not depend on how many memories a capsule holds. */
-function capsulesOf({ db, clock }: Context, userId: string) {
+function capsulesOf({ db, clock }: Context, userId: string): CapsuleQuery {
   return db
     .selectFrom('memberships as mine')
     .innerJoin('capsules', 'capsules.id', 'mine.capsule_id')

@@ -2,9 +2,8 @@ import { sql } from 'kysely';
 
 import { DAY } from '@/domain/time';
 
-import { changeCapsules } from '../capsules/locking';
 import type { Context } from '../context';
-import { forEachCapsule } from './openings';
+import { changeEachCapsule } from './eachCapsule';
 
 /** The device still holds the memory, and drafts it again when it comes back. */
 export const DRAFT_LIFETIME_MS = 7 * DAY;
@@ -22,15 +21,13 @@ export async function clearAbandonedDrafts(context: Context): Promise<void> {
     .distinct()
     .where(isAbandoned)
     .execute();
-  await forEachCapsule(capsules, (id) =>
-    changeCapsules(
-      context,
-      async () => [id],
-      async (_changes, db) => {
-        await db.deleteFrom('memories').where('capsule_id', '=', id).where(isAbandoned).execute();
-      },
-    ),
-  );
+  await changeEachCapsule(context, capsules, async ({ db, capsule }) => {
+    await db
+      .deleteFrom('memories')
+      .where('capsule_id', '=', capsule.id)
+      .where(isAbandoned)
+      .execute();
+  });
 }
 
 export async function clearOldAttempts({ db, clock }: Context): Promise<void> {

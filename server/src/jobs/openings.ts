@@ -1,21 +1,6 @@
-import pLimit from 'p-limit';
-
 import { bringUpToDate } from '../capsules/locking';
 import type { Context } from '../context';
-
-/** Leaves most of the connection pool to the members who are asking at the same moment. */
-const CAPSULES_AT_ONCE = 4;
-
-/** One capsule's failure holds up no other. */
-export async function forEachCapsule(
-  capsules: { id: string }[],
-  work: (id: string) => Promise<void>,
-): Promise<void> {
-  const limit = pLimit(CAPSULES_AT_ONCE);
-  const outcomes = await Promise.allSettled(capsules.map(({ id }) => limit(work, id)));
-  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
-  if (failure) throw failure.reason;
-}
+import { forEachCapsule } from './eachCapsule';
 
 export async function fadeAndOpen(context: Context): Promise<void> {
   const now = new Date(context.clock.now());

@@ -4,10 +4,9 @@ import { LIMITS } from '@/domain/limits';
 import { DAY, SECOND } from '@/domain/time';
 
 import type { CapsuleChange } from '../capsules/capsuleChange';
-import { changeCapsules } from '../capsules/locking';
 import type { Context } from '../context';
 import { IS_PENDING } from '../memories/visibility';
-import { forEachCapsule } from './openings';
+import { changeEachCapsule } from './eachCapsule';
 
 /**
  * Memories arrive one by one, but owners must not hear of each. So a reminder is followed by a
@@ -69,11 +68,5 @@ export async function remindOwners(context: Context): Promise<void> {
     .where('next_fade_at', '<=', new Date(now + FURTHEST_REACH_MS))
     .where(needsReminder(now))
     .execute();
-  await forEachCapsule(due, (id) =>
-    changeCapsules(
-      context,
-      async () => [id],
-      async ([change]) => change && remind(change),
-    ),
-  );
+  await changeEachCapsule(context, due, remind);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { MediaObject } from '@/domain/api/media';
@@ -11,7 +11,7 @@ import { memoryScope, whyNotSeeContent } from '@/domain/rules/visibility';
 
 import { type PageRequest, readCursor, toPage } from '../http/paging';
 import { isAmong, personAt } from '../queries';
-import type { Row, Sql } from '../tables';
+import type { Row, Sql, Tables } from '../tables';
 import { isCommittedVia, isInScope, type MemoryIndex } from './visibility';
 
 export interface Reader {
@@ -36,7 +36,11 @@ const ORDERS = {
 // PostgreSQL has no year 0.
 const cursorTime = instant.refine((text) => !text.startsWith('0000'));
 
-function visibleMemories(db: Sql, { capsuleId, userId, standing }: Reader) {
+/** The caller adds `isCommittedVia` for the index that suits it. */
+function memoriesInScope(
+  db: Sql,
+  { capsuleId, userId, standing }: Reader,
+): SelectQueryBuilder<Tables, 'memories', MemoryRow> {
   refuseIf(whyNotSeeContent(standing));
   return db
     .selectFrom('memories')
@@ -75,7 +79,7 @@ function present(row: MemoryRow): Memory {
 }
 
 export async function readMemories(db: Sql, reader: Reader, ids: string[]): Promise<Memory[]> {
-  const query = visibleMemories(db, reader)
+  const query = memoriesInScope(db, reader)
     .where(isCommittedVia('primary key'))
     .where(isAmong('id', ids));
   return (await query.execute()).map(present);
@@ -97,7 +101,7 @@ export async function listMemories(
   const { review, authorId, kind, order } = filter;
   const { times, direction, beyond } = ORDERS[order];
   const columns = [...times, 'id'] as const;
-  let query = visibleMemories(db, reader)
+  let query = memoriesInScope(db, reader)
     .where(isCommittedVia(indexFor(reader, filter)))
     .limit(limit + 1);
   for (const column of columns) query = query.orderBy(column, direction);

@@ -1,3 +1,5 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import type { Invitation, peopleRoutes } from '@/domain/api/people';
 import { LIMITS } from '@/domain/limits';
 import type { InvitationState, Person } from '@/domain/model';
@@ -10,20 +12,22 @@ import { changeCapsule, changeCapsuleOf, readStanding } from '../capsules/lockin
 import type { Handlers } from '../http/endpoints';
 import { pageBySequence } from '../http/paging';
 import { found, personAt } from '../queries';
-import type { Row, Sql } from '../tables';
+import type { Row, Sql, Tables } from '../tables';
+
+type InvitationRow = Row<'invitations'> & { user: Person | null };
 
 export function invitationState(row: Row<'invitations'>, now: number): InvitationState {
   return invitationStateAt({ state: row.state, expiresAt: +row.expires_at }, now);
 }
 
-function invitations(db: Sql) {
+function invitations(db: Sql): SelectQueryBuilder<Tables, 'invitations', InvitationRow> {
   return db
     .selectFrom('invitations')
     .selectAll()
     .select(personAt<Person | null>('invitations.used_by').as('user'));
 }
 
-function present(row: Row<'invitations'> & { user: Person | null }, now: number): Invitation {
+function present(row: InvitationRow, now: number): Invitation {
   return {
     id: row.id,
     capsuleId: row.capsule_id,

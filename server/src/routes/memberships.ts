@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Membership, peopleRoutes } from '@/domain/api/people';
 import { Refusal, refuseIf } from '@/domain/refusals';
@@ -11,12 +11,12 @@ import { changeCapsuleOf, readStanding } from '../capsules/locking';
 import type { Handlers } from '../http/endpoints';
 import { pageBySequence } from '../http/paging';
 import { found, personAt } from '../queries';
-import type { Row, Sql } from '../tables';
+import type { Row, Sql, Tables } from '../tables';
 import { refuseIfBlocked } from './blocks';
 
 type MembershipRow = Row<'memberships'> & Pick<Membership, 'person' | 'request'>;
 
-function memberships(db: Sql) {
+function memberships(db: Sql): SelectQueryBuilder<Tables, 'memberships', MembershipRow> {
   return db
     .selectFrom('memberships')
     .selectAll()
