@@ -1,3 +1,58 @@
 import type { Catalogue } from '../catalogue';
 
-export const memory: Catalogue['memory'] = {};
+export const memory: Catalogue['memory'] = {
+  kind: {
+    photo: 'Fotoğraf',
+    video: 'Video',
+    voice: 'Sesli not',
+    letter: 'Mektup',
+  },
+  from: {
+    photo: 'Fotoğraf: %{name}',
+    video: 'Video: %{name}',
+    voice: 'Sesli not: %{name}',
+    letter: 'Mektup: %{name}',
+  },
+  state: {
+    pending: 'Bekliyor',
+    approved: 'Onaylandı',
+    left_out: 'Dışarıda',
+    faded: 'Soldu',
+  },
+  fate: {
+    pending: 'Bir yönetici zamanında onaylamazsa solar.',
+    approved: 'Kapsülde kalır ve solmaz.',
+    left_out: 'Açılışta silinecek. Mühürlenene kadar bir yönetici yine de onaylayabilir.',
+    faded: 'Zamanında incelenmedi. Mühürlenene kadar bir yönetici yine de onaylayabilir.',
+  },
+  empty: {
+    title: 'Henüz anı yok',
+    owner: 'İlk fotoğrafı, videoyu, sesli notu ya da mektubu ekle ve başkalarını da davet et.',
+    contributor:
+      'Bir fotoğraf, video, sesli not ya da mektup ekle. Açılışa kadar yalnızca kendi anılarını görürsün.',
+    openTitle: 'Bu kapsül boş',
+    open: 'Açılmadan önce hiçbir anı onaylanmadı.',
+  },
+  surprise: 'Sürpriz',
+  surpriseHint: 'Açılışa kadar yalnızca sen görebilirsin.',
+  fades: '%{when} solar',
+  fadeDay: 'Solma günü: %{date}',
+  timeLeft: '%{span} kaldı',
+  decidedBy: 'Kararı veren: %{name}.',
+  added: 'Eklendi: %{date}',
+  details: 'Ayrıntılar',
+  date: 'Tarih',
+  place: 'Yer',
+  people: 'Kişiler',
+  previous: 'Önceki anı',
+  next: 'Sonraki anı',
+  editLetter: 'Mektubu düzenle',
+  editDetails: 'Ayrıntıları düzenle',
+  share: 'Paylaş',
+  deleteTitle: 'Bu anı silinsin mi?',
+  deleteMessage: 'Onaylanmış olsa bile kapsülden kalıcı olarak çıkar.',
+  deleted: 'Anı silindi',
+  gone: 'Bu anı burada değil',
+  cannotShow: 'Bu anı gösterilemiyor',
+  unreadable: 'Şifresi çözülemiyor',
+};

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FailureState, Spinner } from '@/components/kit';
+import type { ListState } from '@/services/shelf/shelfList';
+import { sizes, spacing } from '@/theme';
+
+import { TILE_GAP } from './Tile';
+
+const NARROWEST_TILE = 108;
+const EDGE = spacing.gutter - TILE_GAP / 2;
+
+interface TileGridProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'getItemType' | 'onEndReached'
+> {
+  items: Item[];
+  list: ListState;
+  onRetry(): void;
+  header?: ReactNode;
+  empty: ReactElement;
+  /** Room to leave free under the last row. */
+  clearance: number;
+}
+
+function useColumns(): number {
+  const { width } = useWindowDimensions();
+  return Math.max(2, Math.floor((Math.min(width, sizes.column) - 2 * EDGE) / NARROWEST_TILE));
+}
+
+/** A recycled grid: only the rows near the screen exist. */
+export function TileGrid<Item extends { id: string }>({
+  items,
+  list: { isComplete, error },
+  onRetry,
+  header,
+  empty,
+  clearance,
+  ...tiles
+}: TileGridProps<Item>): ReactNode {
+  const numColumns = useColumns();
+  const unfinished = error ? <FailureState error={error} onRetry={onRetry} /> : <Spinner />;
+  return (
+    <FlashList
+      {...tiles}
+      data={items}
+      numColumns={numColumns}
+      keyExtractor={({ id }) => id}
+      onEndReachedThreshold={2}
+      // It would hold the first row in place, and so push new memories out of sight above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: EDGE, paddingBottom: clearance }}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={isComplete ? (items.length === 0 ? empty : null) : unfinished}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: TILE_GAP / 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

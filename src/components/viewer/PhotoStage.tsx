@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Picture } from '@/components/grid/Picture';
+import { Spinner } from '@/components/kit';
+import { failureCode } from '@/services/problems';
+import { getClient } from '@/state/client';
+import { useT } from '@/state/locale';
+import { useMediaUri } from '@/state/useMediaUri';
+
+import { Trouble } from './Trouble';
+
+export interface PhotoStageProps {
+  memoryId: string;
+  label?: string;
+  /** Whether the photo can be seen, if only as its thumbnail so far. */
+  onVisible?(isVisible: boolean): void;
+  /** Puts the pictures into something that fills the stage, such as a zoom. */
+  frame?(pictures: ReactNode): ReactNode;
+}
+
+/** The thumbnail first, since it is small or already here, and the preview over it. */
+export function PhotoStage({ memoryId, label, onVisible, frame }: PhotoStageProps): ReactNode {
+  const t = useT();
+  const [isPreviewAtHand] = useState(() => Boolean(getClient().media.peek(memoryId, 'preview')));
+  const thumbnail = useMediaUri(isPreviewAtHand ? null : memoryId, 'thumbnail');
+  const preview = useMediaUri(memoryId, 'preview');
+  const [isDrawn, setIsDrawn] = useState(false);
+  const [isUndrawable, setIsUndrawable] = useState(false);
+  const failure = isUndrawable ? 'unreadable' : preview.error ? failureCode(preview.error) : null;
+  const isVisible = isDrawn && !failure;
+
+  useEffect(() => onVisible?.(isVisible), [onVisible, isVisible]);
+
+  function retry(): void {
+    setIsUndrawable(false);
+    preview.retry();
+  }
+
+  const pictures = (
+    <>
+      <Picture uri={thumbnail.uri} contentFit="contain" onLoad={() => setIsDrawn(true)} />
+      <Picture
+        uri={preview.uri}
+        label={label ?? t('memory.kind.photo')}
+        testID="photo-preview"
+        contentFit="contain"
+        onLoad={() => setIsDrawn(true)}
+        onError={() => setIsUndrawable(true)}
+      />
+    </>
+  );
+  return (
+    <View style={styles.stage}>
+      {!isDrawn && !failure && (
+        <View style={StyleSheet.absoluteFill}>
+          <Spinner isOnDark />
+        </View>
+      )}
+      {frame ? frame(pictures) : pictures}
+      {failure && (
+        <Trouble
+          title={t('memory.cannotShow')}
+          message={t(`failures.${failure}`)}
+          onRetry={retry}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1 } });

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, type IconName, Text } from '@/components/kit';
+import { useT } from '@/state/locale';
+import { colors, spacing } from '@/theme';
+
+interface TroubleProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  onRetry?(): void;
+}
+
+/** Covers a dark stage with why there is nothing to see. */
+export function Trouble({
+  title,
+  message,
+  icon = 'alert-circle-outline',
+  onRetry,
+}: TroubleProps): ReactNode {
+  const t = useT();
+  return (
+    <View style={styles.cover}>
+      <Icon name={icon} size={34} tone="onDarkSecondary" />
+      <Text variant="subtitle" tone="onDark" isCentered>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="onDarkSecondary" isCentered>
+          {message}
+        </Text>
+      ) : null}
+      {onRetry && (
+        <Button
+          variant="onDark"
+          isCompact
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={onRetry}
+          style={styles.retry}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+  retry: { marginTop: spacing.sm },
+});

@@ -1,0 +1,142 @@
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/kit';
+import { backToCapsule } from '@/components/review/backToCapsule';
+import type { OpenedCapsule } from '@/services/capsules';
+import { useT } from '@/state/locale';
+import { useDesk, useShelfMemory } from '@/state/shelfHooks';
+import { colors, sizes, spacing } from '@/theme';
+
+import { DetailsSheet } from './DetailsSheet';
+import type { ViewerScope } from './openViewer';
+import { type Direction, Pager } from './Pager';
+import { OUT_OF_REACH } from './sideSwipe';
+import { FadeChip, ReviewChip } from './StateChips';
+import { useKeys } from './useKeys';
+import { useNeighbours } from './useNeighbours';
+import { ViewerBar } from './ViewerBar';
+import { ViewerMenu } from './ViewerMenu';
+import { type ViewerMode, ViewerPage } from './ViewerPage';
+
+interface ViewerProps {
+  capsule: OpenedCapsule;
+  firstId: string;
+  scope: ViewerScope;
+}
+
+export function Viewer({ capsule, firstId, scope }: ViewerProps): ReactNode {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const desk = useDesk(capsule);
+  const [{ id, slot }, setPage] = useState({ id: firstId, slot: 0 });
+  const [wantedMode, setMode] = useState<ViewerMode>('framed');
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const { memory } = useShelfMemory(desk.shelf, id);
+  const { previous, next } = useNeighbours(desk.shelf, scope, memory);
+  const mode = memory?.details?.content.kind === 'photo' ? wantedMode : 'framed';
+  const isCollecting = capsule.state === 'collecting';
+  const close = (): void => backToCapsule(capsule.id);
+  const top = insets.top + spacing.md;
+
+  function turn(direction: Direction): void {
+    const target = direction === 1 ? next : previous;
+    if (!target) return;
+    setPage({ id: target.id, slot: slot + direction });
+    if (mode !== 'bare') setMode('framed');
+    router.setParams({ memoryId: target.id });
+  }
+
+  useKeys({
+    arrowleft: () => turn(-1),
+    arrowright: () => turn(1),
+    i: () => setAreDetailsOpen(true),
+    escape: close,
+  });
+
+  // Hidden, the bars keep their room, so that the photo does not jump under the fingers.
+  const unlessBare = mode !== 'framed' && OUT_OF_REACH;
+  const hidden = mode !== 'framed' && styles.hidden;
+  return (
+    <View role="main" style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <View {...unlessBare} style={[styles.tools, { top }, hidden]}>
+        <IconButton icon="chevron-back" variant="onDark" label={t('common.back')} onPress={close} />
+        <View style={styles.chips}>
+          {memory && isCollecting && (
+            <>
+              <ReviewChip memory={memory} />
+              <FadeChip memory={memory} />
+            </>
+          )}
+        </View>
+        {memory && (
+          <>
+            <IconButton
+              icon="information"
+              variant="onDark"
+              label={t('memory.details')}
+              onPress={() => setAreDetailsOpen(true)}
+            />
+            <ViewerMenu
+              capsule={capsule}
+              desk={desk}
+              memory={memory}
+              onDeleted={() => (next || previous ? turn(next ? 1 : -1) : close())}
+            />
+          </>
+        )}
+      </View>
+      <Pager
+        slot={slot}
+        ids={[previous?.id, id, next?.id]}
+        kind={memory?.kind}
+        isLocked={mode === 'zoomed'}
+        onTurn={turn}
+        renderPage={(pageId) => (
+          <ViewerPage
+            shelf={desk.shelf}
+            memoryId={pageId}
+            isActive={pageId === id && isFocused}
+            mode={mode}
+            onMode={setMode}
+            headroom={top + sizes.target + spacing.lg}
+          />
+        )}
+      />
+      <View
+        {...unlessBare}
+        style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, hidden]}
+      >
+        <ViewerBar memory={memory} hasPrevious={!!previous} hasNext={!!next} onTurn={turn} />
+      </View>
+      {memory && areDetailsOpen && (
+        <DetailsSheet
+          memory={memory}
+          isCollecting={isCollecting}
+          onClose={() => setAreDetailsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.night },
+  tools: {
+    position: 'absolute',
+    zIndex: 2,
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  bar: { backgroundColor: colors.night },
+  hidden: { opacity: 0 },
+});

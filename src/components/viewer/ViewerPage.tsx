@@ -1,0 +1,111 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FailureNotice, Spinner, Text } from '@/components/kit';
+import type { MemoryShelf } from '@/services/shelf/memoryShelf';
+import { useFormat, useT } from '@/state/locale';
+import { useShelfMemory } from '@/state/shelfHooks';
+import { colors, sizes, spacing } from '@/theme';
+
+import { MemoryStage } from './MemoryStage';
+import { PhotoZoom } from './PhotoZoom';
+import { Trouble } from './Trouble';
+
+/** `bare` and `zoomed` show a photo and nothing else. */
+export type ViewerMode = 'framed' | 'bare' | 'zoomed';
+
+interface ViewerPageProps {
+  shelf: MemoryShelf;
+  memoryId: string;
+  isActive: boolean;
+  mode: ViewerMode;
+  onMode(change: (mode: ViewerMode) => ViewerMode): void;
+  /** The height of the buttons that float over the top. */
+  headroom: number;
+}
+
+function Caption({ text, isOverPhoto }: { text: string; isOverPhoto: boolean }): ReactNode {
+  return (
+    <View style={isOverPhoto && styles.overPhoto}>
+      {isOverPhoto && (
+        <LinearGradient colors={[colors.clearScrim, colors.scrim]} style={styles.shade} />
+      )}
+      <View style={styles.band}>
+        <Text tone="onDark" numberOfLines={2} testID="viewer-caption" style={styles.caption}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ViewerPage({
+  shelf,
+  memoryId,
+  isActive,
+  mode,
+  onMode,
+  headroom,
+}: ViewerPageProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const { memory, error } = useShelfMemory(shelf, memoryId);
+  if (memory === null) return <Trouble icon="eye-off-outline" title={t('memory.gone')} />;
+  if (!memory) {
+    if (!error) return <Spinner isOnDark />;
+    return (
+      <View style={styles.failure}>
+        <FailureNotice error={error} />
+      </View>
+    );
+  }
+
+  const content = memory.details?.content ?? null;
+  const caption = memory.details?.caption;
+  const photo = content?.kind === 'photo' ? content : null;
+  const zoomable = (pictures: ReactNode): ReactNode =>
+    photo && (
+      <PhotoZoom
+        memoryId={memoryId}
+        content={photo}
+        isActive={isActive}
+        isZoomed={isActive && mode === 'zoomed'}
+        onZoomChange={(isZoomed) => onMode(() => (isZoomed ? 'zoomed' : 'framed'))}
+        onTap={() => onMode((was) => (was === 'framed' ? 'bare' : was === 'bare' ? 'framed' : was))}
+      >
+        {pictures}
+      </PhotoZoom>
+    );
+
+  return (
+    <View style={[styles.fill, !photo && { paddingTop: headroom }]}>
+      <View style={[styles.fill, content?.kind === 'letter' && styles.margins]}>
+        <MemoryStage
+          memoryId={memoryId}
+          content={content}
+          isActive={isActive}
+          label={t('memory.from.photo', { name: format.personName(memory.author) })}
+          frame={zoomable}
+          onRetry={() => shelf.refresh([memoryId])}
+        />
+      </View>
+      {caption && mode === 'framed' ? <Caption text={caption} isOverPhoto={!!photo} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  margins: { paddingHorizontal: spacing.md },
+  failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
+  overPhoto: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  shade: { height: spacing.xl },
+  band: { backgroundColor: colors.scrim, paddingVertical: spacing.sm },
+  caption: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+});

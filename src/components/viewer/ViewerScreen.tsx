@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CapsuleGate } from '@/components/review/CapsuleGate';
+import { memoryFilter } from '@/domain/api/memories';
+import { id as idField } from '@/domain/model';
+import { whyNotSeeContent } from '@/domain/rules/visibility';
+
+import { Viewer } from './Viewer';
+
+export function ViewerScreen(): ReactNode {
+  const { id, memoryId, ...query } = useLocalSearchParams<{ id: string; memoryId: string }>();
+  const isWellFormed = idField.safeParse(memoryId).success;
+  return (
+    <CapsuleGate
+      capsuleId={id}
+      whyNot={(capsule) => whyNotSeeContent(capsule) ?? (isWellFormed ? null : 'not_found')}
+    >
+      {(capsule) => (
+        <Viewer
+          capsule={capsule}
+          firstId={memoryId}
+          scope={memoryFilter.safeParse(query).data ?? {}}
+        />
+      )}
+    </CapsuleGate>
+  );
+}

@@ -1,0 +1,22 @@
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import type { MemoryKind } from '@/domain/model';
+
+/** A player's scrubber lies within this distance of the bottom of its stage. */
+const PLAYER_CONTROLS_HEIGHT = 184;
+
+/** Out of reach of touch, keys and screen readers. Browsers need `inert` for the keys. */
+export const OUT_OF_REACH = { 'aria-hidden': true, pointerEvents: 'none', inert: true } as const;
+
+/**
+ * A sideways drag with one finger that leaves scrolling, pinching and scrubbing alone.
+ * `belowStage` is how much of the dragged view lies under the memory itself.
+ */
+export function sideSwipe(kind: MemoryKind | undefined, belowStage = 0): PanGesture {
+  const hasScrubber = kind === 'video' || kind === 'voice';
+  return Gesture.Pan()
+    .maxPointers(1)
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-24, 24])
+    .hitSlop({ bottom: hasScrubber ? -(PLAYER_CONTROLS_HEIGHT + belowStage) : 0 });
+}
