@@ -5,17 +5,22 @@ import type { DeviceRefusal } from '@/services/deviceRefusal';
 import { closeDevices, openDevices, recordToBlob } from './browserRecorder';
 import type { ViewfinderProps } from './camcorder';
 import { toPickedFile } from './mediaPicker.web';
+import { createWorkerPool } from './photo/workerPool.web';
+import type { Converter } from './portableRecording.worker';
 
 const BITS_PER_SECOND = 4_000_000;
 const PORTABLE_TYPE = 'video/mp4;codecs=avc1,mp4a.40.2';
 /** Chromium on Linux has no AAC encoder, and Firefox records only WebM. */
 const TYPES_BY_PREFERENCE = [PORTABLE_TYPE, 'video/mp4;codecs=avc1,opus', 'video/webm'];
 
+const inWorker = createWorkerPool<Converter>(
+  1,
+  () => new Worker(new URL('./portableRecording.worker', window.location.href)),
+);
+
 /** When the converter cannot be fetched or cannot run, the recording is kept as it is. */
 function makePortable(recording: Blob): Promise<Blob> {
-  return import('./portableRecording')
-    .then(({ toPortableRecording }) => toPortableRecording(recording))
-    .catch(() => recording);
+  return inWorker((convert) => convert(recording)).catch(() => recording);
 }
 
 export function Viewfinder({ ref, facing, onReady, onRefused }: ViewfinderProps): ReactNode {

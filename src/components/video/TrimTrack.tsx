@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Direction, DragArea } from '@/components/voice/DragArea';
 import {
+  hasFewStarts,
   lengthOf,
   moveEdge,
   slideRange,
+  startPoints,
   type Timeline,
   type TrimEdge,
   type TrimRange,
@@ -18,6 +20,9 @@ import { Filmstrip } from './Filmstrip';
 
 const GRIP_WIDTH = 16;
 const FRAME_WIDTH = 3;
+const MARK_SIZE = 4;
+/** Room for a handle beside each end of the film. */
+const MARGIN = 30;
 
 interface TrimTrackProps {
   uri: string;
@@ -37,6 +42,8 @@ export function TrimTrack(props: TrimTrackProps): ReactNode {
   const xOf = (ms: number): number => ((ms - timeline.startMs) / lengthOf(timeline)) * width;
   const msOver = (distance: number): number => (distance / width) * lengthOf(timeline);
   const [left, right] = [xOf(range.startMs), xOf(range.endMs)];
+  const starts = hasFewStarts(timeline) ? startPoints(timeline) : [];
+  const marks = starts.length * MARK_SIZE < width ? starts : [];
 
   function handle(edge: TrimEdge): ReactNode {
     const isStart = edge === 'start';
@@ -74,6 +81,9 @@ export function TrimTrack(props: TrimTrackProps): ReactNode {
         <Filmstrip uri={uri} timeline={timeline} />
         <View style={[styles.dropped, { left: 0, width: left }]} />
         <View style={[styles.dropped, { left: right, right: 0 }]} />
+        {marks.map((ms) => (
+          <View key={ms} style={[styles.mark, { left: xOf(ms) - MARK_SIZE / 2 }]} />
+        ))}
         <DragArea
           onGrab={() => (distance) =>
             onChange(slideRange(timeline, range, range.startMs + msOver(distance)), 'start')
@@ -88,8 +98,6 @@ export function TrimTrack(props: TrimTrackProps): ReactNode {
   );
 }
 
-/** Room for a handle beside each end of the film. */
-const MARGIN = 30;
 const fullHeight = { position: 'absolute', top: 0, bottom: 0 } as const;
 
 const styles = StyleSheet.create({
@@ -103,6 +111,14 @@ const styles = StyleSheet.create({
     borderColor: washes.cream,
   },
   playhead: { ...fullHeight, width: 2, backgroundColor: colors.onDark, pointerEvents: 'none' },
+  mark: {
+    position: 'absolute',
+    bottom: -2 * MARK_SIZE,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: washes.cream,
+  },
   handle: { ...fullHeight, width: sizes.target },
   grip: {
     ...fullHeight,

@@ -6,6 +6,7 @@ import { Button, Icon, IconButton, Text } from '@/components/kit';
 import type { Direction } from '@/components/voice/DragArea';
 import {
   firstRange,
+  hasFewStarts,
   lengthOf,
   stepEdge,
   type Timeline,
@@ -141,7 +142,7 @@ export function Trimmer({ uri, timeline, onKeep, onClose }: TrimmerProps): React
           <EdgeStepper edge="end" atMs={range.endMs - timeline.startMs} onStep={step} />
         </View>
         <Text variant="caption" tone="onDarkSecondary" isCentered>
-          {t('video.trimmer.promise')}
+          {t(hasFewStarts(timeline) ? 'video.trimmer.fewStarts' : 'video.trimmer.promise')}
         </Text>
       </ScrollView>
       <Button

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Glass, ProgressBar, Text } from '@/components/kit';
 import { canDropFiles } from '@/platform/mediaPicker';
@@ -34,6 +34,7 @@ export function VideoCapture({ onPrepared }: { onPrepared: OnPrepared }): ReactN
         title={t('video.title')}
         message={t('video.hint', { seconds: VIDEO_SECONDS })}
       >
+        <IntakeNotice step={step} />
         <Button icon="videocam" label={t('video.record')} onPress={() => setIsCameraOpen(true)} />
         <Button
           variant="soft"
@@ -51,8 +52,7 @@ export function VideoCapture({ onPrepared }: { onPrepared: OnPrepared }): ReactN
   }
 
   return (
-    <View style={styles.capture}>
-      <IntakeNotice step={step} />
+    <>
       <Glass style={styles.panel}>{panel()}</Glass>
       {isCameraOpen && (
         <ClipRecorder
@@ -67,11 +67,10 @@ export function VideoCapture({ onPrepared }: { onPrepared: OnPrepared }): ReactN
           }}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  capture: { gap: spacing.md },
   panel: { minHeight: 316, paddingHorizontal: spacing.xl },
 });

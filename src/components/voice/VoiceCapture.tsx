@@ -16,7 +16,8 @@ interface VoiceCaptureProps {
   onPrepared(prepared: PreparedMemory): Promise<void>;
 }
 
-function Trouble({ step }: { step: VoiceStep }): ReactNode {
+/** Takes the place of the flat line, so that it shows right above the button that was pressed. */
+function SilenceOrTrouble({ step }: { step: VoiceStep }): ReactNode {
   const t = useT();
   if (step.name === 'unsaved') {
     return (
@@ -28,7 +29,8 @@ function Trouble({ step }: { step: VoiceStep }): ReactNode {
       />
     );
   }
-  if (step.name !== 'idle' || !step.trouble) return null;
+  if (step.name !== 'idle' || !step.trouble)
+    return <Waveform waveform={[]} progress={0} color={colors.outline} />;
   if (step.trouble === 'denied') return <PermissionNotice permission="microphone" />;
   const message = t(step.trouble === 'empty' ? 'voice.empty' : 'voice.unavailable');
   return <Notice tone="danger" message={message} />;
@@ -48,7 +50,7 @@ function Invitation({ step, onStart }: { step: VoiceStep; onStart(): void }): Re
         </Text>
       </View>
       <View style={styles.silence}>
-        <Waveform waveform={[]} progress={0} color={colors.outline} />
+        <SilenceOrTrouble step={step} />
       </View>
       <View style={styles.button}>
         {isSaving || step.name === 'starting' ? (
@@ -70,24 +72,20 @@ function Invitation({ step, onStart }: { step: VoiceStep; onStart(): void }): Re
 export function VoiceCapture({ onPrepared }: VoiceCaptureProps): ReactNode {
   const { step, start, setPaused, stop } = useVoiceRecorder(onPrepared);
   return (
-    <View style={styles.capture}>
-      <Glass style={styles.panel}>
-        {step.name === 'recording' ? (
-          <LiveRecording progress={step.progress} onPausedChange={setPaused} onStop={stop} />
-        ) : (
-          <Invitation step={step} onStart={() => void start()} />
-        )}
-      </Glass>
-      <Trouble step={step} />
-    </View>
+    <Glass style={styles.panel}>
+      {step.name === 'recording' ? (
+        <LiveRecording progress={step.progress} onPausedChange={setPaused} onStop={stop} />
+      ) : (
+        <Invitation step={step} onStart={() => void start()} />
+      )}
+    </Glass>
   );
 }
 
 const styles = StyleSheet.create({
-  capture: { gap: spacing.md },
   panel: { minHeight: 316, padding: spacing.xl, justifyContent: 'flex-end' },
   invitation: { flexGrow: 1, alignItems: 'center', gap: spacing.md },
   words: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  silence: { height: 72, alignSelf: 'stretch' },
+  silence: { minHeight: 72, alignSelf: 'stretch' },
   button: { height: RECORD_BUTTON_SIZE, justifyContent: 'center' },
 });

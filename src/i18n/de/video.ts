@@ -30,6 +30,8 @@ export const video: Catalogue['video'] = {
   trimmer: {
     selected: '%{length} von %{total}',
     promise: 'Nur der umrahmte Teil wird hinzugefügt. Der Rest verlässt dieses Gerät nie.',
+    fewStarts:
+      'Nur der umrahmte Teil wird hinzugefügt. Dieses Video kann nur an den Punkten anfangen, damit nichts Weggekürztes mitkommt.',
     start: 'Anfang',
     end: 'Ende',
     startEarlier: 'Früher anfangen',

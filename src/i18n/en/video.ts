@@ -26,6 +26,8 @@ export const video = {
   trimmer: {
     selected: '%{length} of %{total}',
     promise: 'Only the framed part is added. The rest never leaves this device.',
+    fewStarts:
+      'Only the framed part is added. This video can start only at the dots, so that nothing you trim away goes with it.',
     start: 'Start',
     end: 'End',
     startEarlier: 'Start earlier',

@@ -29,6 +29,8 @@ export const video: Catalogue['video'] = {
   trimmer: {
     selected: '%{length} de %{total}',
     promise: 'Solo se añade la parte enmarcada. El resto nunca sale de este dispositivo.',
+    fewStarts:
+      'Solo se añade la parte enmarcada. Este vídeo solo puede empezar en los puntos, para que no quede nada de lo que recortes.',
     start: 'Inicio',
     end: 'Final',
     startEarlier: 'Empezar antes',

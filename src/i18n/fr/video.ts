@@ -30,6 +30,8 @@ export const video: Catalogue['video'] = {
   trimmer: {
     selected: '%{length} sur %{total}',
     promise: 'Seule la partie encadrée est ajoutée. Le reste ne quitte jamais cet appareil.',
+    fewStarts:
+      'Seule la partie encadrée est ajoutée. Cette vidéo ne peut commencer qu’aux points, pour que rien de ce que tu coupes n’y reste.',
     start: 'Début',
     end: 'Fin',
     startEarlier: 'Commencer plus tôt',

@@ -29,6 +29,8 @@ export const video: Catalogue['video'] = {
   trimmer: {
     selected: '%{length} van %{total}',
     promise: 'Alleen het omlijste deel wordt toegevoegd. De rest verlaat dit apparaat nooit.',
+    fewStarts:
+      'Alleen het omlijste deel wordt toegevoegd. Deze video kan alleen bij de stippen beginnen, zodat niets van wat je wegknipt meegaat.',
     start: 'Begin',
     end: 'Einde',
     startEarlier: 'Eerder beginnen',

@@ -28,6 +28,8 @@ export const video: Catalogue['video'] = {
   trimmer: {
     selected: '%{length} / %{total}',
     promise: 'Yalnızca çerçevedeki bölüm eklenir. Gerisi bu cihazdan çıkmaz.',
+    fewStarts:
+      'Yalnızca çerçevedeki bölüm eklenir. Kırptığın hiçbir şey içinde kalmasın diye bu video yalnızca noktalardan başlayabilir.',
     start: 'Başlangıç',
     end: 'Bitiş',
     startEarlier: 'Daha erken başlat',

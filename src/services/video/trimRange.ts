@@ -2,6 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import { SECOND } from '@/domain/time';
 
 const SHORTEST_MS = SECOND;
+const NOTICEABLE_JUMP_MS = 2.5 * SECOND;
 const END_STEP_MS = SECOND / 2;
 
 /** A stretch of a clip, on the file's own clock. */
@@ -24,8 +25,13 @@ export function lengthOf({ startMs, endMs }: TrimRange): number {
   return endMs - startMs;
 }
 
-function startPoints({ startMs, endMs, keyFramesMs }: Timeline): number[] {
+export function startPoints({ startMs, endMs, keyFramesMs }: Timeline): number[] {
   return [startMs, ...keyFramesMs.filter((point) => point <= endMs - SHORTEST_MS)];
+}
+
+/** Whether the start jumps far enough for the person to notice, and to be owed a reason. */
+export function hasFewStarts(timeline: Timeline): boolean {
+  return lengthOf(timeline) / startPoints(timeline).length > NOTICEABLE_JUMP_MS;
 }
 
 function nearestStart(timeline: Timeline, wantedMs: number): number {

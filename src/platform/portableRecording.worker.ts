@@ -1,4 +1,5 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import { expose } from 'comlink';
 import { BufferTarget, Conversion, Mp4OutputFormat, Output } from 'mediabunny';
 
 import { sourceFromBlob } from '@/services/byteSource';
@@ -10,7 +11,7 @@ registerAacEncoder();
  * Turns a browser's recording into H.264 and AAC in MP4, which every phone and browser plays.
  * A track that already has the right codec is copied.
  */
-export async function toPortableRecording(recording: Blob): Promise<Blob> {
+async function toPortableRecording(recording: Blob): Promise<Blob> {
   const target = new BufferTarget();
   const conversion = await Conversion.init({
     input: inputFrom(sourceFromBlob(recording)),
@@ -23,3 +24,7 @@ export async function toPortableRecording(recording: Blob): Promise<Blob> {
   await conversion.execute();
   return target.buffer ? new Blob([target.buffer], { type: 'video/mp4' }) : recording;
 }
+
+export type Converter = typeof toPortableRecording;
+
+expose(toPortableRecording);
