@@ -2,6 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MemoryGrid } from '@/components/grid/MemoryGrid';
 import { Button, Notice, RowGroup, Screen } from '@/components/kit';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
 import { whyNotAdd, whyNotReview } from '@/domain/rules/memory';
@@ -48,9 +49,10 @@ function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
   return (
     <Screen
       back
-      eyebrow={hasGrid ? t(`capsule.state.${capsule.state}`) : undefined}
+      eyebrow={hasGrid && capsule.state !== 'open' ? t('capsule.state.collecting') : undefined}
       title={capsule.title ?? t('capsule.untitled')}
       tools={<CapsuleMenu capsule={capsule} />}
+      body={hasGrid ? 'list' : 'scroll'}
       floating={
         !whyNotAdd(capsule) && (
           <Button
@@ -62,7 +64,7 @@ function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
         )
       }
     >
-      {overview}
+      {hasGrid ? <MemoryGrid capsule={capsule} header={overview} /> : overview}
     </Screen>
   );
 }
