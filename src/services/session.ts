@@ -26,14 +26,17 @@ export class Session extends EventEmitter<{ changed: []; identityChanged: [] }> 
   state: SessionState = { status: 'loading', account: null };
   token: string | null = null;
   private unlocked: Identity | null = null;
+  /** Kept after a 401, so that a recording that was under way can still be saved. */
+  private expired: Identity | null = null;
 
   constructor(private readonly adapters: Adapters) {
     super();
   }
 
   get identity(): Identity {
-    if (!this.unlocked) throw new Refusal('signed_out');
-    return this.unlocked;
+    const identity = this.unlocked ?? this.expired;
+    if (!identity) throw new Refusal('signed_out');
+    return identity;
   }
 
   get account(): Account {
@@ -65,10 +68,13 @@ export class Session extends EventEmitter<{ changed: []; identityChanged: [] }> 
 
   /** The server no longer takes this token. Keys and unsent memories stay for the next sign-in. */
   async expire(token: string): Promise<void> {
-    if (token === this.token) await this.end();
+    if (token !== this.token) return;
+    this.expired = this.unlocked;
+    await this.end();
   }
 
   async wipe(userId: string): Promise<void> {
+    this.expired = null;
     await this.end();
     await this.adapters.secrets.remove(privateKeySecret(userId));
     await this.adapters.files.remove(folderOf(userId));
@@ -95,6 +101,7 @@ export class Session extends EventEmitter<{ changed: []; identityChanged: [] }> 
     const hasIdentityChanged = identity !== this.unlocked;
     const withoutKeys = session?.account.keys ? 'needs_restore' : 'needs_keys';
     this.unlocked = identity;
+    if (session) this.expired = null;
     this.token = session?.token ?? null;
     this.state = session
       ? { status: identity ? 'ready' : withoutKeys, account: session.account }

@@ -88,6 +88,8 @@ export class Actor {
 
   /** Gives the new capsule's id. */
   async createCapsule({ title = 'Our year', opensAt = 0, cover = null } = {}) {
+    // Any answer sets this device's idea of the server's clock, which a test may have moved.
+    await this.client.api.call('health', {});
     opensAt ||= this.client.clock.now() + 365 * DAY;
     return (await this.client.capsules.create({ title, opensAt, cover })).id;
   }

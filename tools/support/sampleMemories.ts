@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { LIMITS } from '@/domain/limits';
 import { sourceFromBytes } from '@/services/byteSource';
 import type { PreparedMemory } from '@/services/preparedMemory';
+import { encodeWav } from '@/services/voice/wav';
+import { storedWaveform } from '@/services/voice/waveform';
 
 /** A repeatable sequence of numbers from 0 up to 1. */
 export function seededRandom(seed: number | string) {
@@ -83,4 +85,27 @@ export function sampleLetter(text: string, stationeryId = 'heirloom'): PreparedM
     .split('\n')
     .map((line) => ({ type: 'paragraph' as const, spans: line ? [{ text: line }] : [] }));
   return { content: { kind: 'letter', stationeryId, body }, takenDay: null, parts: {} };
+}
+
+/** A few notes on a music box, standing in for a voice. */
+export function sampleVoice(seed: number | string, seconds = 6): PreparedMemory {
+  const [rate, noteLength] = [16_000, 6000];
+  const random = seededRandom(seed);
+  const pitches = Array.from(
+    { length: Math.ceil((seconds * rate) / noteLength) },
+    () => 440 * 2 ** ([0, 2, 4, 7, 9][Math.floor(random() * 5)] / 12),
+  );
+  const levelAt = (at) => Math.exp((-3 * (at % noteLength)) / noteLength);
+  const samples = Float32Array.from({ length: seconds * rate }, (_, at) => {
+    const phase = (2 * Math.PI * pitches[Math.floor(at / noteLength)] * at) / rate;
+    return 0.4 * levelAt(at) * Math.sin(phase);
+  });
+  const waveform = storedWaveform(
+    Array.from({ length: seconds * 20 }, (_, at) => 100 * levelAt((at * rate) / 20)),
+  );
+  return {
+    content: { kind: 'voice', mimeType: 'audio/wav', durationMs: seconds * 1000, waveform },
+    takenDay: null,
+    parts: { full: sourceFromBytes(encodeWav(samples, rate)) },
+  };
 }
