@@ -25,7 +25,11 @@ export function CapsuleGate({ capsuleId, whyNot, children }: CapsuleGateProps): 
 
   const objection = whyNot(capsule);
   if (!objection) {
-    return <Fragment key={`${capsule.role}/${capsule.state}`}>{children(capsule)}</Fragment>;
+    return (
+      <Fragment key={`${capsule.membershipId}/${capsule.role}/${capsule.state}`}>
+        {children(capsule)}
+      </Fragment>
+    );
   }
   return (
     <Screen back>

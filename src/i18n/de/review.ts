@@ -12,6 +12,8 @@ export const review: Catalogue['review'] = {
   keys: '← weglassen · → annehmen · S später · Z rückgängig',
   together: 'Zusammen mit %{names}',
   toCapsule: 'Zur Kapsel',
+  enlarge: 'Genauer ansehen',
+  undoLast: 'Letzte Entscheidung zurücknehmen',
   undone: 'Entscheidung zurückgenommen',
   done: {
     approved: {

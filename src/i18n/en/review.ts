@@ -10,6 +10,8 @@ export const review = {
   keys: '← leave out · → approve · S skip · Z undo',
   together: 'Reviewing with %{names}',
   toCapsule: 'Go to the capsule',
+  enlarge: 'Look closer',
+  undoLast: 'Undo the last decision',
   undone: 'Decision taken back',
   done: {
     approved: {

@@ -12,6 +12,8 @@ export const review: Catalogue['review'] = {
   keys: '← descartar · → aprobar · S saltar · Z deshacer',
   together: 'Revisando con %{names}',
   toCapsule: 'Ir a la cápsula',
+  enlarge: 'Ver de cerca',
+  undoLast: 'Deshacer la última decisión',
   undone: 'Decisión deshecha',
   done: {
     approved: {

@@ -12,6 +12,8 @@ export const review: Catalogue['review'] = {
   keys: '← écarter · → approuver · S passer · Z annuler',
   together: 'Avec %{names}',
   toCapsule: 'Aller à la capsule',
+  enlarge: 'Voir de plus près',
+  undoLast: 'Annuler la dernière décision',
   undone: 'Décision annulée',
   done: {
     approved: {

@@ -12,6 +12,8 @@ export const review: Catalogue['review'] = {
   keys: '← weglaten · → goedkeuren · S overslaan · Z ongedaan maken',
   together: 'Samen met %{names}',
   toCapsule: 'Naar de capsule',
+  enlarge: 'Beter bekijken',
+  undoLast: 'Laatste besluit ongedaan maken',
   undone: 'Besluit teruggedraaid',
   done: {
     approved: {

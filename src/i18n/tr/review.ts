@@ -12,6 +12,8 @@ export const review: Catalogue['review'] = {
   keys: '← dışarıda bırak · → onayla · S atla · Z geri al',
   together: '%{names} ile birlikte',
   toCapsule: 'Kapsüle git',
+  enlarge: 'Yakından bak',
+  undoLast: 'Son kararı geri al',
   undone: 'Karar geri alındı',
   done: {
     approved: {

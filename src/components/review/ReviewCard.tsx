@@ -1,0 +1,116 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/kit';
+import { MemoryStage } from '@/components/viewer/MemoryStage';
+import { openViewer } from '@/components/viewer/openViewer';
+import { FadeChip } from '@/components/viewer/StateChips';
+import { Trouble } from '@/components/viewer/Trouble';
+import type { OpenedMemory } from '@/services/memories';
+import type { Change, Verdict } from '@/services/review/moves';
+import type { Twins } from '@/services/review/twins';
+import { useFormat, useT } from '@/state/locale';
+import { colors, radii, spacing } from '@/theme';
+
+import { CardFacts } from './CardFacts';
+import { describeConflict } from './reportOutcome';
+import { SwipeCard } from './SwipeCard';
+
+interface ReviewCardProps {
+  memory: OpenedMemory;
+  change: Change | null;
+  twins?: Twins;
+  isOnTop: boolean;
+  /** On top, and with no other screen in front. */
+  isActive: boolean;
+  isReady: boolean;
+  mayApprove: boolean;
+  onVisible(id: string, isVisible: boolean): void;
+  onVerdict(verdict: Verdict): boolean;
+  onKeepOne(): void;
+  onRetry(): void;
+}
+
+export function ReviewCard(props: ReviewCardProps): ReactNode {
+  const { memory, change, twins, isOnTop, isActive, isReady, mayApprove, onVisible } = props;
+  const t = useT();
+  const format = useFormat();
+  const [factsHeight, setFactsHeight] = useState(0);
+  const [isPhotoVisible, setIsPhotoVisible] = useState(false);
+  const { id, kind, author, details } = memory;
+  const isPhoto = details?.content.kind === 'photo';
+  const isVisible = isPhoto ? isPhotoVisible : details !== null;
+
+  useEffect(() => {
+    onVisible(id, isVisible);
+    return () => onVisible(id, false);
+  }, [onVisible, id, isVisible]);
+
+  return (
+    <SwipeCard
+      isOnTop={isOnTop}
+      kind={kind}
+      belowStage={factsHeight}
+      mayApprove={isReady && mayApprove}
+      mayLeaveOut={isReady && !change}
+      onSwipe={props.onVerdict}
+    >
+      <View style={styles.stage}>
+        {(isOnTop || isPhoto) && change?.kind !== 'deleted' && (
+          <MemoryStage
+            memoryId={id}
+            content={details?.content ?? null}
+            isActive={isActive && !change}
+            label={t('memory.from.photo', { name: format.personName(author) })}
+            onVisible={setIsPhotoVisible}
+            onRetry={props.onRetry}
+          />
+        )}
+        {isOnTop && isPhotoVisible && !change && (
+          <IconButton
+            icon="expand-outline"
+            variant="onDark"
+            label={t('review.enlarge')}
+            onPress={() => openViewer(memory, { review: 'pending' })}
+            style={styles.enlarge}
+          />
+        )}
+        {change && (
+          <View role="alert" style={[StyleSheet.absoluteFill, styles.veil]}>
+            <Trouble
+              icon="swap-horizontal-outline"
+              title={describeConflict({ seen: memory, change })}
+            />
+          </View>
+        )}
+      </View>
+      {isOnTop && (
+        <View onLayout={({ nativeEvent }) => setFactsHeight(nativeEvent.layout.height)}>
+          <CardFacts
+            memory={memory}
+            twins={change ? undefined : twins}
+            mayKeepOne={mayApprove}
+            onKeepOne={props.onKeepOne}
+          />
+        </View>
+      )}
+      {isOnTop && !change && (
+        <View style={styles.timeLeft}>
+          <FadeChip memory={memory} />
+        </View>
+      )}
+    </SwipeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.night,
+  },
+  veil: { backgroundColor: colors.veil },
+  enlarge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  timeLeft: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
+});

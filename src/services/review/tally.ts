@@ -1,0 +1,19 @@
+import type { OpenedMemory } from '../memories';
+
+export interface Tally<Value> {
+  value: Value;
+  count: number;
+}
+
+/** How many memories share each value, in the order in which the values first appear. */
+export function tally<Value>(
+  memories: OpenedMemory[],
+  valueOf: (memory: OpenedMemory) => [key: string, value: Value],
+): Tally<Value>[] {
+  const tallies = new Map<string, Tally<Value>>();
+  for (const memory of memories) {
+    const [key, value] = valueOf(memory);
+    tallies.set(key, { value, count: (tallies.get(key)?.count ?? 0) + 1 });
+  }
+  return [...tallies.values()];
+}
