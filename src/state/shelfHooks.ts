@@ -2,13 +2,11 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import type { OpenedCapsule } from '@/services/capsules';
 import type { OpenedMemory } from '@/services/memories';
-import { failureCode } from '@/services/problems';
 import { ReviewDesk } from '@/services/review/reviewDesk';
 import { MemoryShelf } from '@/services/shelf/memoryShelf';
 import type { ListName } from '@/services/shelf/order';
 import type { ListState } from '@/services/shelf/shelfList';
 
-import { useCapsuleQuery } from './capsuleQueries';
 import { getClient } from './client';
 
 /** A shelf that nobody holds is empty, so these can stay. */
@@ -55,15 +53,4 @@ export function useShelfMemory(
     if (!shelf.knows(id)) shelf.refresh([id]);
   }, [shelf, id]);
   return { memory, error };
-}
-
-/** The cache keeps its last answer after a failure, which must not outlive a removal. */
-export function useMemberCapsule(id: string): {
-  capsule: OpenedCapsule | undefined;
-  error: unknown;
-  retry(): void;
-} {
-  const { currentData, error, refetch } = useCapsuleQuery(id);
-  const isGone = error !== undefined && failureCode(error) === 'not_found';
-  return { capsule: isGone ? undefined : currentData, error, retry: () => void refetch() };
 }

@@ -1,44 +1,46 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
-import { Button, EmptyState, FailureState, Screen, Spinner } from '@/components/kit';
+import { WithCapsule } from '@/components/capsule/WithCapsule';
+import { Button, EmptyState, Screen } from '@/components/kit';
 import type { Objection } from '@/domain/refusals';
 import type { OpenedCapsule } from '@/services/capsules';
 import { useT } from '@/state/locale';
-import { useMemberCapsule } from '@/state/shelfHooks';
+
+/** From iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge. */
+const OWN_SWIPES = { fullScreenGestureEnabled: false };
 
 interface CapsuleGateProps {
-  capsuleId: string;
   whyNot(capsule: OpenedCapsule): Objection;
   children(capsule: OpenedCapsule): ReactNode;
 }
 
 /** Mounts a screen of memories only while the member may see it, and afresh for a new role or state. */
-export function CapsuleGate({ capsuleId, whyNot, children }: CapsuleGateProps): ReactNode {
+export function CapsuleGate({ whyNot, children }: CapsuleGateProps): ReactNode {
   const t = useT();
-  const { capsule, error, retry } = useMemberCapsule(capsuleId);
-  if (!capsule) {
+
+  function admit(capsule: OpenedCapsule): ReactNode {
+    const { id, membershipId, role, state } = capsule;
+    const objection = whyNot(capsule);
+    if (!objection) {
+      return <Fragment key={`${membershipId}/${role}/${state}`}>{children(capsule)}</Fragment>;
+    }
     return (
-      <Screen back>{error ? <FailureState error={error} onRetry={retry} /> : <Spinner />}</Screen>
+      <Screen back>
+        <EmptyState icon="lock-closed-outline" title={t(`failures.${objection}`)}>
+          <Button
+            label={t('review.toCapsule')}
+            onPress={() => router.dismissTo(`/capsule/${id}`)}
+          />
+        </EmptyState>
+      </Screen>
     );
   }
 
-  const objection = whyNot(capsule);
-  if (!objection) {
-    return (
-      <Fragment key={`${capsule.membershipId}/${capsule.role}/${capsule.state}`}>
-        {children(capsule)}
-      </Fragment>
-    );
-  }
   return (
-    <Screen back>
-      <EmptyState icon="lock-closed-outline" title={t(`failures.${objection}`)}>
-        <Button
-          label={t('review.toCapsule')}
-          onPress={() => router.dismissTo(`/capsule/${capsuleId}`)}
-        />
-      </EmptyState>
-    </Screen>
+    <>
+      <Stack.Screen options={OWN_SWIPES} />
+      <WithCapsule>{admit}</WithCapsule>
+    </>
   );
 }

@@ -28,9 +28,9 @@ function Review({ capsule, isGrid }: { capsule: OpenedCapsule; isGrid: boolean }
 }
 
 export function ReviewScreen(): ReactNode {
-  const { id, view } = useLocalSearchParams<{ id: string; view?: string }>();
+  const { view } = useLocalSearchParams<{ view?: string }>();
   return (
-    <CapsuleGate capsuleId={id} whyNot={whyNotReview}>
+    <CapsuleGate whyNot={whyNotReview}>
       {(capsule) => <Review capsule={capsule} isGrid={view === 'grid'} />}
     </CapsuleGate>
   );

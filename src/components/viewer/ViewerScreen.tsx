@@ -9,11 +9,10 @@ import { whyNotSeeContent } from '@/domain/rules/visibility';
 import { Viewer } from './Viewer';
 
 export function ViewerScreen(): ReactNode {
-  const { id, memoryId, ...query } = useLocalSearchParams<{ id: string; memoryId: string }>();
+  const { memoryId, ...query } = useLocalSearchParams<{ memoryId: string }>();
   const isWellFormed = idField.safeParse(memoryId).success;
   return (
     <CapsuleGate
-      capsuleId={id}
       whyNot={(capsule) => whyNotSeeContent(capsule) ?? (isWellFormed ? null : 'not_found')}
     >
       {(capsule) => (
