@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AppFrame } from '@/components/shell/AppFrame';
 import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
 import { ClientProvider } from '@/state/ClientProvider';
 
@@ -9,9 +8,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/DeadEnds';
 export default function RootLayout(): ReactNode {
   return (
     <ClientProvider>
-      <AppFrame>
-        <GuardedRoutes />
-      </AppFrame>
+      <GuardedRoutes />
     </ClientProvider>
   );
 }

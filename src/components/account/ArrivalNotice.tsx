@@ -3,10 +3,14 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/kit';
 import { useWasSignedOut } from '@/state/departure';
 import { useT } from '@/state/locale';
+import { usePendingInvitation } from '@/state/pendingInvitation';
 
 /** Why someone who was headed elsewhere finds themselves at sign-in. */
 export function ArrivalNotice(): ReactNode {
   const t = useT();
   const wasSignedOut = useWasSignedOut();
+  if (usePendingInvitation()) {
+    return <Notice tone="info" icon="mail-open-outline" message={t('account.invitationWaits')} />;
+  }
   return wasSignedOut && <Notice tone="info" message={t('account.signIn.sessionEnded')} />;
 }

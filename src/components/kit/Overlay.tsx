@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, shadows, spacing } from '@/theme';
 
+import { ScreenOffset } from './screenOffset';
 import { ToastHost } from './toast';
 
 interface OverlayProps {
@@ -60,7 +61,7 @@ export function Overlay({
   placement,
   ...panel
 }: OverlayProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + use(ScreenOffset);
   // A browser stacks modals in the order they were mounted, not the order they were opened.
   if (!isOpen && !IS_PHONE) return null;
   return (

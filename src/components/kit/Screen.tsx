@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/theme';
 import { Backdrop } from './Backdrop';
 import { Header, type HeaderProps } from './Header';
 import { RuledScrollView } from './RuledScrollView';
+import { ScreenOffset } from './screenOffset';
 
 /** What a list must leave free at its end to clear the Dock or a floating button. */
 export const FLOATING_CLEARANCE = sizes.dock + 2 * spacing.xxl;
@@ -40,7 +41,11 @@ export function Screen({
   return (
     <View role="main" style={[styles.fill, { paddingTop: insets.top }]}>
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={use(ScreenOffset)}
+        style={styles.fill}
+      >
         {hasHeader ? (
           <View style={[styles.column, styles.gutters]}>
             <Header {...header} />

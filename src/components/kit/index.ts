@@ -19,6 +19,7 @@ export { FailureNotice, Notice, PermissionNotice } from './Notice';
 export { ProgressBar, Spinner } from './progress';
 export { Row, RowGroup, SectionTitle } from './Row';
 export { FLOATING_CLEARANCE, Screen } from './Screen';
+export { ScreenOffset } from './screenOffset';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Tappable } from './Tappable';

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, use, useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { createSignal, useSignal } from '@/state/signal';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { ScreenOffset } from './screenOffset';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -100,7 +101,7 @@ function ToastPill({ hostId }: { hostId: string }): ReactNode {
 
 /** One at the root and one in each sheet: the last to mount shows the toasts. */
 export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + use(ScreenOffset);
   const isStill = useReducedMotion();
   const hostId = useId();
   // A toast stays in view as a sheet opens over it, or closes under it.
@@ -117,6 +118,7 @@ export function ToastHost(): ReactNode {
       type="pill"
       config={{ pill: ({ isVisible }) => isVisible && <ToastPill hostId={hostId} /> }}
       autoHide={false}
+      swipeable={false}
       topOffset={top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration: isStill ? 0 : 180 }}
     />

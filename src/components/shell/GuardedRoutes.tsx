@@ -2,22 +2,17 @@ import { Stack } from 'expo-router';
 import { type ReactNode, useLayoutEffect } from 'react';
 
 import { Backdrop } from '@/components/kit';
+import type { SessionState } from '@/services/session';
 import { useTrackSession } from '@/state/departure';
 import { useSession } from '@/state/hooks';
 import { setLocale } from '@/state/locale';
 
+import { AppFrame } from './AppFrame';
 import { OfflineBanner } from './OfflineBanner';
 import { useStackOptions } from './useStackOptions';
 
-export function GuardedRoutes(): ReactNode {
-  const { status, account } = useSession();
+function Routes({ status }: Pick<SessionState, 'status'>): ReactNode {
   const options = useStackOptions();
-  useTrackSession();
-
-  const accountLocale = account?.locale;
-  useLayoutEffect(() => {
-    if (accountLocale) setLocale(accountLocale);
-  }, [accountLocale]);
 
   // No guard may judge a link or a reload before the stored session has been read.
   if (status === 'loading') return <Backdrop />;
@@ -35,5 +30,21 @@ export function GuardedRoutes(): ReactNode {
         </Stack.Protected>
       </Stack>
     </OfflineBanner>
+  );
+}
+
+export function GuardedRoutes(): ReactNode {
+  const { status, account } = useSession();
+  useTrackSession();
+
+  const accountLocale = account?.locale;
+  useLayoutEffect(() => {
+    if (accountLocale) setLocale(accountLocale);
+  }, [accountLocale]);
+
+  return (
+    <AppFrame>
+      <Routes status={status} />
+    </AppFrame>
   );
 }

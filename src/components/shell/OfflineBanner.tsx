@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text } from '@/components/kit';
+import { Icon, ScreenOffset, Text } from '@/components/kit';
 import { useIsOnline } from '@/state/hooks';
 import { useT } from '@/state/locale';
 import { colors, spacing } from '@/theme';
@@ -12,11 +12,13 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactNode 
   const t = useT();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
   return (
     <>
       {!isOnline && (
         <View
           role="status"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           aria-live="polite"
           style={[styles.banner, { paddingTop: insets.top + spacing.xs }]}
         >
@@ -27,7 +29,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactNode 
         </View>
       )}
       <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>
-        {children}
+        <ScreenOffset value={isOnline ? 0 : height}>{children}</ScreenOffset>
       </SafeAreaInsetsContext>
     </>
   );

@@ -1,0 +1,73 @@
+import { DAY } from '@/domain/time';
+
+import { sampleLetter } from '../../tools/support/sampleMemories';
+import { expect, test } from './support/fixtures';
+
+const toast = (page, text) => page.getByRole('alert').filter({ hasText: text });
+const follow = (page, text) =>
+  toast(page, text).getByRole('button', { name: 'Take a look' }).click();
+
+/** Headless Chromium has no notification centre and never hides a tab, so both are played here. */
+function setHidden(page, isHidden) {
+  return page.evaluate((hidden) => {
+    const shown = ((window as any).shown ??= []);
+    (window as any).Notification = class {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        shown.push(Object.assign(this, { title, body }));
+      }
+      close() {}
+    };
+    const value = hidden ? 'hidden' : 'visible';
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, isHidden);
+}
+
+test('each notice arrives as a toast that leads to its place', async ({ world, visit }) => {
+  const [ada, bo, cem] = [
+    await world.person('Ada'),
+    await world.person('Bo'),
+    await world.person('Cem'),
+  ];
+  const capsuleId = await ada.createCapsule({ title: 'Lisbon' });
+  await ada.bringIn(capsuleId, bo, 'owner');
+  await bo.add(capsuleId, sampleLetter('Hello'));
+  const page = await visit(ada, '/settings', { timezoneId: 'UTC' });
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+  await test.step('a join request', async () => {
+    const { link, pin } = await bo.client.people.invite(capsuleId, 'viewer');
+    await cem.client.people.join(link, pin);
+    await follow(page, 'Cem asks to join “Lisbon”');
+    await page.waitForURL(`/capsule/${capsuleId}/people`);
+  });
+
+  await test.step('a moved day', async () => {
+    const year = new Date().getFullYear() + 3;
+    await bo.client.capsules.update(capsuleId, { opensAt: Date.UTC(year, 5, 1, 12) });
+    await follow(page, `“Lisbon” now opens on June 1, ${year}`);
+    await page.waitForURL(`/capsule/${capsuleId}`);
+  });
+
+  await test.step('a memory about to fade', async () => {
+    world.server.clock.advance(24 * DAY);
+    await world.server.runJobs();
+    await follow(page, '1 memory in “Lisbon” fades soon');
+    await page.waitForURL(`/capsule/${capsuleId}/review`);
+  });
+
+  await test.step('the opening, in a hidden tab: the system is not told the title', async () => {
+    await setHidden(page, true);
+    await world.reachOpening(bo, capsuleId);
+    const shownBodies = () => page.evaluate(() => (window as any).shown.map(({ body }) => body));
+    await expect.poll(shownBodies).toEqual(['One of your capsules has opened']);
+    await page.evaluate(() => (window as any).shown[0].onclick());
+    await setHidden(page, false);
+    await expect(toast(page, '“Lisbon” has opened')).toBeVisible();
+    await page.waitForURL(`/capsule/${capsuleId}`);
+  });
+
+  const devices = await world.server.database.sql.selectFrom('devices').selectAll().execute();
+  expect(devices).toMatchObject([{ user_id: ada.id, platform: 'web' }]);
+});
