@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   padded: { padding: spacing.lg, gap: spacing.lg },
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   edge: { boxShadow: shadows.glassEdge },
-  dense: { backgroundColor: colors.controlEdge },
+  dense: { backgroundColor: colors.controlDense },
 });
