@@ -80,7 +80,7 @@ export function LetterEditor({ stationeryId, initialLetter, onChange, tools }: P
         <View style={styles.text}>
           {loading.status === 'ready' ? (
             <loading.Input
-              ref={tools.input.set}
+              onReady={tools.input.set}
               initialLetter={letter}
               label={t('letter.label')}
               placeholder={t('letter.placeholder')}

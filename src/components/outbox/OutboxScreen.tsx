@@ -13,7 +13,6 @@ import {
   SectionTitle,
   Sheet,
 } from '@/components/kit';
-import type { QueuedMemory } from '@/services/queue/queuedMemory';
 import { useCapsulesQuery } from '@/state/capsuleQueries';
 import { useDamagedQueueIds, useQueuedMemories } from '@/state/hooks';
 import { useT } from '@/state/locale';

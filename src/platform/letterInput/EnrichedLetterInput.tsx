@@ -49,7 +49,7 @@ type Props = LetterInputProps & Pick<EnrichedTextInputProps, 'onPasteImages'>;
 
 /** The rich text editor, speaking in letter documents. Markup never leaves this file. */
 export function EnrichedLetterInput({
-  ref,
+  onReady,
   initialLetter,
   placeholder,
   label,
@@ -66,7 +66,7 @@ export function EnrichedLetterInput({
   const htmlStyle = useMemo(() => htmlStyleOf(lettering), [lettering]);
 
   useEffect(() => () => clearTimeout(tidying.current), []);
-  useImperativeHandle(ref, () => ({
+  useImperativeHandle(onReady, () => ({
     toggle: (format) => editor.current?.[FORMATS[format].command](),
     blur: () => editor.current?.blur(),
   }));

@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import type { TextStyle } from 'react-native';
 
 import type { BlockType, Emphasis, LetterDocument } from '@/domain/letter';
@@ -26,7 +25,8 @@ export interface Lettering {
 }
 
 export interface LetterInputProps {
-  ref?: Ref<LetterInputHandle>;
+  /** Hands over the editor's commands, and null when it has gone. */
+  onReady(handle: LetterInputHandle | null): void;
   /** Read once, like the placeholder: a change would restart the editor. */
   initialLetter: LetterDocument;
   placeholder: string;

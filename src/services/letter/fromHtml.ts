@@ -23,7 +23,7 @@ const UNREAD_TAGS = /^(script|style|title|template)$/;
 /** What the page can show just as the editor does. */
 const OWN_TAGS = /^(html|p|br|h1|h2|ul|ol|li|b|strong|i|em|u)$/;
 /** Control characters, and the marks that the phone editors leave for images and empty lines. */
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u200b\ufffc]/g; // eslint-disable-line no-control-regex
+const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u200b\ufffc]/g;
 
 /** What an element passes down to the text inside it. */
 interface Context {
