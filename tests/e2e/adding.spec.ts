@@ -1,9 +1,24 @@
 import { makeClip } from '../support/clipFiles';
 import { cameraPhoto } from '../support/photoFiles';
-import { addButton, arrived, button, capsuleOfTwo, choosePhotos, draftIsSaved, fillDisk, letterBox, openLetter, tab } from './support/adding';
+import {
+  addButton,
+  arrived,
+  button,
+  capsuleOfTwo,
+  choosePhotos,
+  draftIsSaved,
+  fillDisk,
+  holdUploads,
+  letterBox,
+  openLetter,
+  tab,
+} from './support/adding';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test('drafts of all four kinds come back after a reload, and none is readable on disk', async ({ world, visit }) => {
+test('drafts of all four kinds come back after a reload, and none is readable on disk', async ({
+  world,
+  visit,
+}) => {
   const { guest, addPath } = await capsuleOfTwo(world);
   const page = await visit(guest, addPath);
   await choosePhotos(page, ['a', 'b']);
@@ -41,7 +56,8 @@ test('drafts of all four kinds come back after a reload, and none is readable on
   await expect(page.getByTestId('strip-photo').locator('img')).toHaveCount(2);
 
   const onDisk = await page.evaluate(async () => {
-    const settled = (request) => new Promise<any>((done) => (request.onsuccess = () => done(request.result)));
+    const settled = (request) =>
+      new Promise<any>((done) => (request.onsuccess = () => done(request.result)));
     const values = [];
     for (const { name } of await indexedDB.databases()) {
       const database = await settled(indexedDB.open(name));
@@ -65,7 +81,7 @@ test('drafts of all four kinds come back after a reload, and none is readable on
 test('a batch shares its details, but for what one photo says itself', async ({ world, visit }) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const page = await visit(guest, addPath);
-  await choosePhotos(page, [await cameraPhoto({ taken: '2019:07:14 23:30:00' }), 'b', 'c', 'd']);
+  await choosePhotos(page, [await cameraPhoto({ takenAt: '2019:07:14 23:30:00' }), 'b', 'c', 'd']);
   await page.getByLabel('Caption').fill('The lake');
 
   await button(page, 'Remove photo 2').click();
@@ -99,7 +115,10 @@ test('a batch shares its details, but for what one photo says itself', async ({ 
   expect(Date.parse(details[2].takenDay)).toBeGreaterThanOrEqual(Date.parse(today));
 });
 
-test('a photo that is uploaded, queued or twice in the batch is asked about', async ({ world, visit }) => {
+test('a photo that is uploaded, queued or twice in the batch is asked about', async ({
+  world,
+  visit,
+}) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const laptop = await visit(guest, addPath);
   await choosePhotos(laptop, ['uploaded']);
@@ -107,7 +126,7 @@ test('a photo that is uploaded, queued or twice in the batch is asked about', as
   await arrived(owner, capsuleId, 1);
 
   const page = await visit(guest, addPath);
-  await page.route('**/memories', (route) => (route.request().method() === 'POST' ? route.abort() : route.continue()));
+  await holdUploads(page);
   await choosePhotos(page, ['queued']);
   await addButton(page).click();
   await expect(page.getByText('Memory added')).toBeVisible();
@@ -129,7 +148,10 @@ test('a photo that is uploaded, queued or twice in the batch is asked about', as
   await arrived(owner, capsuleId, 4);
 });
 
-test('a surprise is previewed item by item, and arrives approved and hidden', async ({ world, visit }) => {
+test('a surprise is previewed item by item, and arrives approved and hidden', async ({
+  world,
+  visit,
+}) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const coOwner = await world.person('Cleo');
   await owner.bringIn(capsuleId, coOwner, 'owner');
@@ -152,7 +174,10 @@ test('a surprise is previewed item by item, and arrives approved and hidden', as
   expect(await coOwner.memories(capsuleId)).toEqual([]);
 });
 
-test('it opens on the capsule viewed last that takes memories, and a draft names its own', async ({ world, visit }) => {
+test('it opens on the capsule viewed last that takes memories, and a draft names its own', async ({
+  world,
+  visit,
+}) => {
   const { owner, guest, capsuleId } = await capsuleOfTwo(world);
   const watchedId = await owner.createCapsule({ title: 'Only watching' });
   await owner.bringIn(watchedId, guest, 'viewer');

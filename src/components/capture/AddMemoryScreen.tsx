@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { Button, EmptyState, FailureState, Notice, Screen, Spinner } from '@/components/kit';
 import { whyNotAdd } from '@/domain/rules/memory';
@@ -58,7 +58,9 @@ export function AddMemoryScreen({ capsuleId }: { capsuleId?: string }): ReactNod
   // A list that predates the capsule asked for must not decide where a memory goes.
   const isCatchingUp =
     query.isFetching && !!capsuleId && !query.data?.some(({ id }) => id === capsuleId);
-  if (drafts.isLoaded && capsules && capsule && !isCatchingUp) {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (!hasOpened && drafts.isLoaded && capsule && !isCatchingUp) setHasOpened(true);
+  if (hasOpened && capsules && capsule) {
     return <Composer capsule={capsule} capsules={capsules} onSwitch={switchTo} />;
   }
 

@@ -54,7 +54,11 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
 
   const saved = drafts.of(kind);
   const form = useDraftForm(kind, saved, BLANK_DRAFT);
-  const { control, setValue } = form;
+  const {
+    control,
+    setValue,
+    formState: { isSubmitting },
+  } = form;
   const generation = useFromDrafts(() => saved.state.generation);
   const hasContent = useFromDrafts(() => drafts.hasContent(kind));
   const allItems = useFromDrafts(() => drafts.items);
@@ -103,7 +107,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
 
   const isWaitingForPhotos = kind === 'photo' && isPreparing;
   const addLabel = t(isSurprise ? 'capture.surprise.preview' : 'capture.add');
-  const footer = (
+  const footer = (kind === 'letter' || hasContent || isWaitingForPhotos) && (
     <DraftFooter
       control={control}
       saved={saved}
@@ -121,7 +125,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
         <Button
           label={isWaitingForPhotos ? t('capture.preparing') : addLabel}
           isDisabled={isWaitingForPhotos}
-          isBusy={flow.isSending}
+          isBusy={flow.isSending || isSubmitting}
           onPress={() => void form.handleSubmit(submit)()}
           testID="add-to-capsule"
         />

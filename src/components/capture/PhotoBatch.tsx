@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 
 import { showToast } from '@/components/kit';
 import type { Person } from '@/domain/model';
-import { SECOND } from '@/domain/time';
 import type { DraftNotes } from '@/services/drafts/draft';
 import type { StagedMemory } from '@/services/queue/staging';
 import { useT } from '@/state/locale';
@@ -12,9 +11,6 @@ import { PhotoSheet } from './PhotoSheet';
 import { PhotoStrip } from './PhotoStrip';
 import type { DraftForm } from './useDraftForm';
 import { useDrafts } from './useDrafts';
-
-/** Longer than the toast that offers Undo. A shot from the camera exists nowhere else. */
-const UNDO_GRACE_MS = 10 * SECOND;
 
 interface Props {
   form: DraftForm;
@@ -35,7 +31,7 @@ export function PhotoBatch({ form, photos, repeatIds, people, openId, onOpen }: 
   const show = useCallback((photo?: StagedMemory) => onOpen(photo?.memoryId), [onOpen]);
   const remove = useCallback(
     (photo: StagedMemory) => {
-      const undo = drafts.removeSoon(photo, UNDO_GRACE_MS);
+      const undo = drafts.removeSoon(photo);
       const action = { label: t('common.undo'), onPress: undo };
       showToast(t('capture.strip.removed'), { icon: 'trash-outline', action });
     },

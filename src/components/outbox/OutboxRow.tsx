@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { DraftPhoto } from '@/components/capture/DraftPhoto';
 import { KIND_ICONS } from '@/components/capture/KindTabs';
 import { Icon, Tappable, Text } from '@/components/kit';
+import { Paper } from '@/components/letter/Paper';
+import { stationeryOf } from '@/components/letter/stationery';
 import type { QueuedMemory } from '@/services/queue/queuedMemory';
 import { useIsOnline } from '@/state/hooks';
 import { useT } from '@/state/locale';
@@ -53,6 +55,14 @@ export const OutboxRow = memo(function OutboxRow({
 function RowPicture({ entry: { id, details } }: { entry: QueuedMemory }): ReactNode {
   const { content } = details;
   if (content.kind === 'photo') return <DraftPhoto memoryId={id} part="thumbnail" fit="cover" />;
+  if (content.kind === 'letter') {
+    const stationery = stationeryOf(content.stationeryId);
+    return (
+      <Paper stationery={stationery} style={styles.paper}>
+        <Icon name="mail-outline" color={stationery.ink} />
+      </Paper>
+    );
+  }
   return <Icon name={`${KIND_ICONS[content.kind]}-outline`} size={24} tone="secondary" />;
 }
 
@@ -75,5 +85,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.controlDense,
   },
+  paper: { ...StyleSheet.absoluteFill, alignItems: 'center' },
   lines: { flex: 1, gap: 1 },
 });

@@ -9,6 +9,7 @@ import type { PreparedMemory } from '../preparedMemory';
 import type { StagedMemory } from '../queue/staging';
 import { hasWriting } from './draft';
 import { type DraftShelf, SavedDraft } from './savedDraft';
+import { SetAside } from './setAside';
 
 const NEW_FOLDER = 'drafts/new';
 const EDITS_FOLDER = 'drafts/edits';
@@ -28,7 +29,7 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   items: StagedMemory[] = [];
   unsentEdits: UnsentEdit[] = [];
   private readonly saved = new Map<string, SavedDraft>();
-  private readonly setAside = new Set<string>();
+  private readonly setAside: SetAside;
   private readonly shelf: DraftShelf;
 
   constructor(private readonly client: Client) {
@@ -45,7 +46,9 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
       read: (name, schema) => vault.read(name, schema),
       write: (name, value) => change(() => vault.write(name, value)),
       remove: (name) => change(() => vault.remove(name)),
+      list: (folder) => vault.list(folder),
     };
+    this.setAside = new SetAside(this.shelf, (memoryId) => client.staging.discard(memoryId));
   }
 
   of(kind: MemoryKind): SavedDraft {
@@ -57,7 +60,7 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   }
 
   async loadEdits(): Promise<void> {
-    const memoryIds = await this.client.vault.list(EDITS_FOLDER);
+    const memoryIds = await this.shelf.list(EDITS_FOLDER);
     await Promise.all(memoryIds.map((memoryId) => this.editOf(memoryId).load()));
   }
 
@@ -100,14 +103,11 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
   }
 
   /** Takes an item out of the draft and deletes it after a while. Returns what undoes that. */
-  removeSoon(item: StagedMemory, graceMs: number): () => void {
-    this.setAside.add(item.memoryId);
+  removeSoon(item: StagedMemory): () => void {
+    const undo = this.setAside.add(item.memoryId);
     this.forget([item.memoryId]);
-    // If the deletion fails the item is back after a restart, which loses nothing.
-    const timer = setTimeout(() => this.remove([item.memoryId]).catch(() => {}), graceMs);
     return () => {
-      clearTimeout(timer);
-      this.setAside.delete(item.memoryId);
+      undo();
       this.show(item);
     };
   }
@@ -124,9 +124,9 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
 
   private async loadItems(): Promise<void> {
     const before = this.items;
-    const staged = await this.client.staging.list();
+    const [staged, hidden] = await Promise.all([this.client.staging.list(), this.setAside.ids()]);
     if (this.items !== before) return this.loadItems();
-    this.setItems(staged.filter(({ memoryId }) => !this.setAside.has(memoryId)));
+    this.setItems(staged.filter(({ memoryId }) => !hidden.has(memoryId)));
   }
 
   private show(item: StagedMemory): void {

@@ -12,7 +12,7 @@ const WRITE_GAP_MS = 300;
 
 const record = z.object({ savedAt: z.number(), draft });
 
-export type DraftShelf = Pick<Vault, 'read' | 'write' | 'remove'>;
+export type DraftShelf = Pick<Vault, 'read' | 'write' | 'remove' | 'list'>;
 
 export interface SaveState {
   isSaving: boolean;

@@ -68,3 +68,9 @@ export async function fillDisk(page: Page) {
   });
   return () => page.evaluate(() => dispatchEvent(new Event('room')));
 }
+
+/** Lets the app read, but not hand over a memory. */
+export const holdUploads = (page: Page) =>
+  page.route('**/memories', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
