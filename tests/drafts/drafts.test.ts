@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 
 import { letterText } from '@/domain/letter';
 import { BLANK_DRAFT, differences, type Draft } from '@/services/drafts/draft';
-import { draftsOf } from '@/services/drafts/drafts';
+import { Drafts, draftsOf } from '@/services/drafts/drafts';
 import { addedPhotos, rememberedPhotos, repeatsAmong } from '@/services/drafts/repeats';
 import { keepEditAsNewLetter, outgoingOf, sendDraft } from '@/services/drafts/sending';
 import { UNDO_GRACE_MS } from '@/services/drafts/setAside';
@@ -73,6 +75,30 @@ it('holds a draft that a full disk refused, and writes it once there is room', a
   expect((await afterRestart(person)).of('letter').value).toEqual(letterDraft('new'));
 });
 
+it("ends on another tab's last change, however its reads overlap", async () => {
+  const person = await world.person('Ada');
+  const [here, there] = [
+    new Drafts(person.client).of('letter'),
+    draftsOf(person.client).of('letter'),
+  ];
+  const { files } = person.client.adapters;
+  const { read } = files;
+  let answer: () => void;
+  const slowDisk = new Promise<void>((resolve) => (answer = resolve));
+  vi.spyOn(files, 'read').mockImplementation(
+    async (path) => (await Promise.all([read(path), slowDisk]))[0],
+  );
+
+  const reads = [];
+  for (const text of ['first', 'last']) {
+    await there.replace(letterDraft(text));
+    reads.push(here.load());
+  }
+  answer();
+  await Promise.all(reads);
+  expect(here.value).toEqual(letterDraft('last'));
+});
+
 it('loses only the damaged draft', async () => {
   const person = await world.person('Ada');
   await draftsOf(person.client).of('letter').replace(letterDraft('whole'));
@@ -99,7 +125,7 @@ it('keeps what a full disk stopped half way, and sends each photo once', async (
   const capsuleId = await person.createCapsule();
   const { client } = person;
   const drafts = draftsOf(client);
-  for (const seed of ['a', 'b', 'c']) await drafts.stage(photo(seed));
+  for (const seed of ['a', 'b', 'c']) await drafts.stage(capsuleId, photo(seed));
   await drafts.of('photo').replace(captioned('Lake'));
   const send = () => {
     const memories = outgoingOf(client, 'photo', drafts.of('photo').value);
@@ -128,7 +154,7 @@ it('keeps what a full disk stopped half way, and sends each photo once', async (
 it('keeps a removed photo out after a restart and then deletes it, unless that was undone', async () => {
   const person = await world.person('Ada');
   const before = draftsOf(person.client);
-  for (const seed of ['undone', 'removed']) await before.stage(photo(seed));
+  for (const seed of ['undone', 'removed']) await before.stage(randomUUID(), photo(seed));
   const [undone, removed] = before.items;
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   before.removeSoon(undone)();

@@ -224,7 +224,9 @@ test('a full disk keeps the draft and says so', async ({ world, visit }) => {
   await openLetter(page);
   const makeRoom = await fillDisk(page);
   await page.keyboard.type('No room');
-  await expect(page.getByRole('alert')).toContainText(/not saved.*out of space/);
+  await expect(
+    page.getByRole('alert').filter({ hasText: /not saved.*out of space/ }),
+  ).toBeVisible();
   await tab(page, 'Photo').click();
   await tab(page, 'Letter').click();
   await addButton(page).click();

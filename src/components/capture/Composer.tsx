@@ -53,14 +53,19 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
 
   const saved = drafts.of(kind);
-  const form = useDraftForm(kind, saved, BLANK_DRAFT);
+  const form = useDraftForm({
+    kind,
+    saved,
+    start: BLANK_DRAFT,
+    onChange: (values) => drafts.write(kind, values, capsule.id),
+  });
   const {
     control,
-    setValue,
     formState: { isSubmitting },
   } = form;
   const generation = useFromDrafts(() => saved.state.generation);
   const hasContent = useFromDrafts(() => drafts.hasContent(kind));
+  const originId = useFromDrafts(() => (hasContent && saved.value?.capsuleId) || null);
   const allItems = useFromDrafts(() => drafts.items);
   const photos = useMemo(() => itemsOfKind(allItems, 'photo'), [allItems]);
   const items = itemsOfKind(allItems, kind);
@@ -72,15 +77,15 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const flow = useSending();
 
   const stage = useCallback(
-    (prepared: PreparedMemory, fileName?: string) => drafts.stage(prepared, fileName),
-    [drafts],
+    (prepared: PreparedMemory, fileName?: string) => drafts.stage(capsule.id, prepared, fileName),
+    [drafts, capsule.id],
   );
   const switchCapsule = useCallback(
     (capsuleId: string) => {
-      if (hasContent) setValue('capsuleId', capsuleId);
+      drafts.moveTo(kind, capsuleId);
       onSwitch(capsuleId);
     },
-    [hasContent, onSwitch, setValue],
+    [drafts, kind, onSwitch],
   );
 
   function switchKind(next: MemoryKind): void {
@@ -96,7 +101,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
     );
     if (faulty) return setOpenPhotoId(faulty.memoryId);
     if (whyNotAdd(capsule, draft.isSurprise)) return scroller.current?.scrollToEnd();
-    const isElsewhere = draft.capsuleId !== null && draft.capsuleId !== capsule.id;
+    const isElsewhere = originId !== null && originId !== capsule.id;
     if (isElsewhere && !(await confirmCapsule(t, capsule))) return;
     const memories = outgoingOf(client, kind, draft).map(withKnownPeople);
     flow.begin(
@@ -144,7 +149,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       footer={footer}
     >
       <CapsuleSwitcher capsules={capsules} capsule={capsule} onChange={switchCapsule} />
-      <DraftOrigin {...{ form, saved, hasContent, capsule, capsules }} onSwitch={onSwitch} />
+      <DraftOrigin originId={originId} capsule={capsule} capsules={capsules} onSwitch={onSwitch} />
       <KindTabs kind={kind} onChange={switchKind} />
 
       {kind === 'photo' && photos.length > 0 && (

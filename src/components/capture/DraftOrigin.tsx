@@ -1,13 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
 import { confirm, Notice } from '@/components/kit';
 import type { Translate } from '@/i18n/translator';
 import type { OpenedCapsule } from '@/services/capsules';
-import type { SavedDraft } from '@/services/drafts/savedDraft';
 import { useT } from '@/state/locale';
-
-import type { DraftForm } from './useDraftForm';
 
 /** Asked before a draft goes to other people than those it was begun for. */
 export function confirmCapsule(t: Translate, { title }: OpenedCapsule): Promise<boolean> {
@@ -19,34 +15,17 @@ export function confirmCapsule(t: Translate, { title }: OpenedCapsule): Promise<
 }
 
 interface Props {
-  form: DraftForm;
-  saved: SavedDraft;
-  hasContent: boolean;
+  /** The capsule that the draft was begun for; null while it is empty. */
+  originId: string | null;
   capsule: OpenedCapsule;
   capsules: readonly OpenedCapsule[];
   onSwitch(capsuleId: string): void;
 }
 
-/** Notes which capsule a draft is begun for, and speaks up when it comes back under another. */
-export function DraftOrigin({
-  form,
-  saved,
-  hasContent,
-  capsule,
-  capsules,
-  onSwitch,
-}: Props): ReactNode {
+/** Speaks up when a draft comes back under another capsule than it was begun for. */
+export function DraftOrigin({ originId, capsule, capsules, onSwitch }: Props): ReactNode {
   const t = useT();
-  const { control, getValues, setValue } = form;
-  const originId = useWatch({ control, name: 'capsuleId' });
-
-  useEffect(() => {
-    const before = getValues('capsuleId');
-    const after = hasContent ? (before ?? capsule.id) : null;
-    if (after !== before) setValue('capsuleId', after);
-  }, [saved, hasContent, capsule.id, getValues, setValue]);
-
-  if (!hasContent || !originId || originId === capsule.id) return null;
+  if (!originId || originId === capsule.id) return null;
   const origin = capsules.find(({ id }) => id === originId);
   if (!origin) return <Notice tone="warning" message={t('capture.draft.closedCapsule')} />;
   return (

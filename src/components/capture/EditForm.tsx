@@ -8,6 +8,7 @@ import { isRefusal } from '@/domain/refusals';
 import { DAY } from '@/domain/time';
 import type { OpenedCapsule } from '@/services/capsules';
 import { type Draft, draftOfMemory, editedDetails } from '@/services/drafts/draft';
+import { isSameDraft } from '@/services/drafts/savedDraft';
 import type { OpenedMemory } from '@/services/memories';
 import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
@@ -36,7 +37,12 @@ export function EditForm({ capsule, memory, onOutdated }: Props): ReactNode {
   const t = useT();
   const saved = useDrafts().editOf(memory.id);
   const start = useMemo(() => draftOfMemory(memory, memory.details), [memory]);
-  const form = useDraftForm(memory.kind, saved, start);
+  const form = useDraftForm({
+    kind: memory.kind,
+    saved,
+    start,
+    onChange: (values) => saved.update(isSameDraft(values, start) ? null : values),
+  });
   const generation = useFromDrafts(() => saved.state.generation);
   const editedRevision = useFromDrafts(() => saved.value?.revision);
   const hasChanges = editedRevision !== undefined;

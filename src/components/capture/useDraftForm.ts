@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLayoutEffect } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { MemoryKind } from '@/domain/model';
@@ -10,11 +10,17 @@ import { useFromDrafts } from './useDrafts';
 
 export type DraftForm = UseFormReturn<Draft>;
 
-/**
- * A form that shows a saved draft and writes each change back to it. `start` is what it shows
- * while there is no draft; it must stay the same object between renders.
- */
-export function useDraftForm(kind: MemoryKind, saved: SavedDraft, start: Draft): DraftForm {
+interface Options {
+  kind: MemoryKind;
+  saved: SavedDraft;
+  /** Shown while there is no draft. It must stay the same object between renders. */
+  start: Draft;
+  /** Writes a change to the saved draft. */
+  onChange(values: Draft): void;
+}
+
+/** A form that shows a saved draft, and follows it when another tab replaces it. */
+export function useDraftForm({ kind, saved, start, onChange }: Options): DraftForm {
   const generation = useFromDrafts(() => saved.state.generation);
   const form = useForm<Draft>({
     defaultValues: saved.value ?? start,
@@ -22,15 +28,17 @@ export function useDraftForm(kind: MemoryKind, saved: SavedDraft, start: Draft):
     mode: 'onChange',
   });
 
+  const report = useEffectEvent((values: Draft) => {
+    // Between being replaced and being drawn again, the form still holds the old draft.
+    if (saved.state.generation !== generation) return;
+    if (!isSameDraft(values, saved.value ?? start)) onChange(values);
+  });
+
   useLayoutEffect(() => {
     form.reset(saved.value ?? start);
     return form.subscribe({
       formState: { values: true },
-      callback({ values }) {
-        // Between being replaced and being drawn again, the form still holds the old draft.
-        if (saved.state.generation !== generation) return;
-        saved.update(isSameDraft(values, start) ? null : values);
-      },
+      callback: ({ values }) => report(values),
     });
   }, [form, saved, start, generation]);
 

@@ -7,7 +7,7 @@ import { Refusal } from '@/domain/refusals';
 import type { Client } from '../client';
 import type { PreparedMemory } from '../preparedMemory';
 import type { StagedMemory } from '../queue/staging';
-import { hasWriting } from './draft';
+import { BLANK_DRAFT, type Draft, hasWriting } from './draft';
 import { type DraftShelf, SavedDraft } from './savedDraft';
 import { SetAside } from './setAside';
 
@@ -91,8 +91,23 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
     await Promise.all([...this.saved.values()].map((draft) => draft.flush()));
   }
 
-  async stage(prepared: PreparedMemory, fileName?: string): Promise<void> {
-    this.show(await this.client.staging.stage(prepared, fileName));
+  /** Keeps what was typed. The capsule on screen is noted only while the draft is being begun. */
+  write(kind: MemoryKind, typed: Draft, capsuleId: string): void {
+    const saved = this.of(kind);
+    const begunFor = this.hasContent(kind) ? saved.value?.capsuleId : null;
+    saved.update({ ...typed, capsuleId: begunFor ?? capsuleId });
+  }
+
+  moveTo(kind: MemoryKind, capsuleId: string): void {
+    const saved = this.of(kind);
+    if (saved.value) saved.update({ ...saved.value, capsuleId });
+  }
+
+  async stage(capsuleId: string, prepared: PreparedMemory, fileName?: string): Promise<void> {
+    const item = await this.client.staging.stage(prepared, fileName);
+    const { kind } = item.content;
+    this.write(kind, this.of(kind).value ?? BLANK_DRAFT, capsuleId);
+    this.show(item);
     this.tellOtherTabs();
   }
 

@@ -28,6 +28,8 @@ export class SavedDraft extends EventEmitter<{ changed: [] }> {
   value: Draft | null = null;
   savedAt = 0;
   state: SaveState = { isSaving: false, failure: null, generation: 0 };
+  /** Counts reads and changes, so that a read which either has overtaken is dropped. */
+  private turns = 0;
   private isAhead = false;
   private writing: Promise<void> | null = null;
   private endGap = (): void => {};
@@ -43,13 +45,13 @@ export class SavedDraft extends EventEmitter<{ changed: [] }> {
   /** Takes what is on disk, unless something newer is waiting to be written. */
   async load(): Promise<void> {
     if (this.isAhead || this.writing) return;
-    const before = this.value;
+    const turn = ++this.turns;
     const stored = await this.shelf.read(this.name, record).catch((error: unknown) => {
       if (error instanceof DecryptionError) return null;
       throw error;
     });
     const value = stored?.draft ?? null;
-    if (this.value !== before || isSameDraft(value, before)) return;
+    if (turn !== this.turns || isSameDraft(value, this.value)) return;
     this.value = value;
     this.savedAt = stored?.savedAt ?? 0;
     this.setState({ generation: this.state.generation + 1 });
@@ -59,6 +61,7 @@ export class SavedDraft extends EventEmitter<{ changed: [] }> {
   update(value: Draft | null): void {
     if (isSameDraft(value, this.value)) return;
     this.value = value && draft.parse(value);
+    this.turns++;
     this.isAhead = true;
     this.writing ??= this.writeWhileAhead();
     this.emit('changed');
