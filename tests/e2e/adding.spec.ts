@@ -5,7 +5,7 @@ import {
   arrived,
   button,
   capsuleOfTwo,
-  choosePhotos,
+  draftPhotos,
   draftIsSaved,
   fillDisk,
   holdUploads,
@@ -21,7 +21,7 @@ test('drafts of all four kinds come back after a reload, and none is readable on
 }) => {
   const { guest, addPath } = await capsuleOfTwo(world);
   const page = await visit(guest, addPath);
-  await choosePhotos(page, ['a', 'b']);
+  await draftPhotos(page, ['a', 'b']);
   await page.getByLabel('Caption').fill('secret photos');
   await expectAccessible(page);
 
@@ -81,7 +81,7 @@ test('drafts of all four kinds come back after a reload, and none is readable on
 test('a batch shares its details, but for what one photo says itself', async ({ world, visit }) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const page = await visit(guest, addPath);
-  await choosePhotos(page, [await cameraPhoto({ takenAt: '2019:07:14 23:30:00' }), 'b', 'c', 'd']);
+  await draftPhotos(page, [await cameraPhoto({ takenAt: '2019:07:14 23:30:00' }), 'b', 'c', 'd']);
   await page.getByLabel('Caption').fill('The lake');
 
   await button(page, 'Remove photo 2').click();
@@ -121,18 +121,18 @@ test('a photo that is uploaded, queued or twice in the batch is asked about', as
 }) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const laptop = await visit(guest, addPath);
-  await choosePhotos(laptop, ['uploaded']);
+  await draftPhotos(laptop, ['uploaded']);
   await addButton(laptop).click();
   await arrived(owner, capsuleId, 1);
 
   const page = await visit(guest, addPath);
   await holdUploads(page);
-  await choosePhotos(page, ['queued']);
+  await draftPhotos(page, ['queued']);
   await addButton(page).click();
   await expect(page.getByText('Memory added')).toBeVisible();
 
   await page.goto(addPath);
-  await choosePhotos(page, ['uploaded', 'queued', 'new', 'new']);
+  await draftPhotos(page, ['uploaded', 'queued', 'new', 'new']);
   await expect(button(page, 'Photo 1, Already added')).toBeVisible();
   await addButton(page).click();
   await expect(page.getByText('You already added these 3 photos')).toBeVisible();
@@ -142,7 +142,7 @@ test('a photo that is uploaded, queued or twice in the batch is asked about', as
   await page.goto(addPath);
   await arrived(owner, capsuleId, 3);
 
-  await choosePhotos(page, ['new']);
+  await draftPhotos(page, ['new']);
   await addButton(page).click();
   await button(page, 'Add anyway').click();
   await arrived(owner, capsuleId, 4);
@@ -160,7 +160,7 @@ test('a surprise is previewed item by item, and arrives approved and hidden', as
   await expect(guestPage.getByRole('switch')).toHaveCount(0);
 
   const page = await visit(owner, addPath);
-  await choosePhotos(page, ['a', 'b']);
+  await draftPhotos(page, ['a', 'b']);
   await page.getByLabel('Caption').fill('For later');
   await page.getByRole('switch', { name: /Make it a surprise/ }).click();
   await button(page, 'Preview surprise').click();
@@ -182,13 +182,15 @@ test('it opens on the capsule viewed last that takes memories, and a draft names
   const watchedId = await owner.createCapsule({ title: 'Only watching' });
   await owner.bringIn(watchedId, guest, 'viewer');
   const ownId = await guest.createCapsule({ title: 'Mine' });
-  const page = await visit(guest, `/capsule/${capsuleId}`);
+  const page = await visit(guest);
   const switcher = page.getByTestId('capsule-switcher');
-  await expect(page.getByRole('heading', { name: 'Our year' })).toBeVisible();
-  await page.goto(`/capsule/${watchedId}`);
-  await expect(page.getByRole('heading', { name: 'Only watching' })).toBeVisible();
+  for (const name of ['Our year', 'Only watching']) {
+    await page.getByTestId('capsule-card').getByRole('button', { name }).first().click();
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await page.goBack();
+  }
 
-  await page.goto('/add');
+  await button(page, 'Add memory').click();
   await expect(switcher).toContainText('Our year');
   await openLetter(page);
   await page.keyboard.type('Private');
@@ -252,7 +254,7 @@ test('two tabs share one draft, which is sent once', async ({ world, visit }) =>
   await first.keyboard.type('From one tab');
   await expect(letterBox(second)).toHaveText('From one tab');
   await tab(first, 'Photo').click();
-  await choosePhotos(first, ['a', 'b']);
+  await draftPhotos(first, ['a', 'b']);
 
   await tab(second, 'Photo').click();
   await expect(second.getByTestId('strip-count')).toHaveText('2 photos');

@@ -79,9 +79,17 @@ test('a formatted letter is written across reloads and read by an owner', async 
     ],
   });
 
-  await page.goto(addPath);
+  await button(page, 'Add memory').click();
   await openLetter(page);
   await expect(letterBox(page)).toHaveText('');
+
+  const reader = await visit(owner, `/capsule/${capsuleId}`);
+  await reader.getByRole('button', { name: /Letter from Gus/ }).click();
+  const sheet = reader.getByTestId('letter-page');
+  await expect(sheet.getByRole('heading')).toHaveText('Sevgili Işıl');
+  await expect(sheet.getByText('Bold', { exact: true })).toHaveCSS('font-weight', '700');
+  await expect(sheet.getByText('Italic', { exact: true })).toHaveCSS('font-style', 'italic');
+  await expect(sheet).toContainText('<3 & more1.Be kind2.Call home');
 });
 
 test('pasted markup keeps its words and does nothing else', async ({ world, visit }) => {
@@ -144,7 +152,9 @@ test('editing an approved letter warns, and returns it to pending', async ({ wor
   const { owner, guest, capsuleId } = await capsuleOfTwo(world);
   const id = await guest.add(capsuleId, sampleLetter('First', 'paper-from-the-future'));
   await owner.decide(capsuleId, [id], 'approved');
-  const page = await visit(guest, `/capsule/${capsuleId}/edit/${id}`);
+  const page = await visit(guest, `/capsule/${capsuleId}/memory/${id}`);
+  await button(page, 'More options').click();
+  await page.getByRole('menuitem', { name: 'Edit letter' }).click();
   await expect(page.getByText('Saving returns this memory to pending')).toBeVisible();
   await expect(letterBox(page)).toHaveText('First');
   await expect(page.getByRole('radio', { name: 'Heirloom' })).toBeChecked();

@@ -7,7 +7,7 @@ import {
   arrived,
   button,
   capsuleOfTwo,
-  choosePhotos,
+  draftPhotos,
   draftIsSaved,
   holdUploads,
   letterBox,
@@ -18,7 +18,7 @@ import { expect, expectAccessible, test } from './support/fixtures';
 const rows = (page: Page) => page.getByTestId('outbox-row');
 
 async function queuePhotos(page: Page, seeds: string[]) {
-  await choosePhotos(page, seeds);
+  await draftPhotos(page, seeds);
   await addButton(page).click();
   await expect(page.getByText(/memor(y|ies) added/i)).toBeVisible();
 }
@@ -29,7 +29,7 @@ test('a memory added offline waits, can be cancelled, and goes by itself on reco
 }) => {
   const { owner, guest, capsuleId, addPath } = await capsuleOfTwo(world);
   const page = await visit(guest, addPath);
-  await choosePhotos(page, ['a', 'b']);
+  await draftPhotos(page, ['a', 'b']);
   await page.context().setOffline(true);
   await addButton(page).click();
   await page.getByRole('link', { name: /2 memories waiting to be sent/ }).click();

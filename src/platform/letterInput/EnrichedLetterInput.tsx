@@ -60,7 +60,11 @@ export function EnrichedLetterInput({
   onPasteImages,
 }: Props): ReactNode {
   const editor = useRef<EnrichedTextInputInstance>(null);
-  const [start] = useState(() => ({ html: letterToHtml(initialLetter), placeholder }));
+  const [start] = useState(() => ({
+    html: letterToHtml(initialLetter),
+    isNew: initialLetter.length === 0,
+    placeholder,
+  }));
   const session = useRef({ html: start.html, caret: 0, wasFocused: false });
   const tidying = useRef<ReturnType<typeof setTimeout>>(undefined);
   const htmlStyle = useMemo(() => htmlStyleOf(lettering), [lettering]);
@@ -95,7 +99,7 @@ export function EnrichedLetterInput({
     <EnrichedTextInput
       ref={editor}
       aria-label={label}
-      defaultValue={start.html}
+      defaultValue={start.isNew ? undefined : start.html}
       placeholder={start.placeholder}
       placeholderTextColor={`${lettering.ink}B8`}
       cursorColor={lettering.ink}

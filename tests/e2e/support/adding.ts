@@ -4,6 +4,7 @@ import type { Actor } from '../../../tools/support/actor';
 import { landscapeJpeg } from '../../../tools/support/sampleMemories';
 import type { World } from '../../support/world';
 import { expect } from './fixtures';
+import { choosePhotos } from './photoPicking';
 
 /** A capsule with an owner and a contributor, and the address of its Add Memory screen. */
 export async function capsuleOfTwo(world: World, title = 'Our year') {
@@ -36,17 +37,11 @@ export async function paste(page: Page, flavours: Record<string, string>, keys =
 }
 
 /** Picks these files, or drawn photos by seed, and waits until they are all in the draft. */
-export async function choosePhotos(page: Page, photos: (string | Uint8Array)[]) {
-  const files = await Promise.all(
-    photos.map(async (photo, index) => ({
-      name: `photo-${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from(typeof photo === 'string' ? await landscapeJpeg(photo) : photo),
-    })),
+export async function draftPhotos(page: Page, photos: (string | Uint8Array)[]) {
+  const files = photos.map(async (photo) =>
+    Buffer.from(typeof photo === 'string' ? await landscapeJpeg(photo) : photo),
   );
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('choose-photos').click();
-  await (await chooser).setFiles(files);
+  await choosePhotos(page, Object.fromEntries(files.map((file, place) => [`${place}.jpg`, file])));
   await expect(page.getByTestId('strip-count')).toContainText(`${photos.length} photo`);
   await expect(addButton(page)).toBeEnabled();
 }
