@@ -3,7 +3,6 @@ import { cameraPhoto } from '../support/photoFiles';
 import {
   addButton,
   arrived,
-  button,
   capsuleOfTwo,
   draftPhotos,
   draftIsSaved,
@@ -13,6 +12,7 @@ import {
   openLetter,
   tab,
 } from './support/adding';
+import { button } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('drafts of all four kinds come back after a reload, and none is readable on disk', async ({

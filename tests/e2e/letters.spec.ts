@@ -7,13 +7,13 @@ import { sampleLetter } from '../../tools/support/sampleMemories';
 import {
   addButton,
   arrived,
-  button,
   capsuleOfTwo,
   draftIsSaved,
   letterBox,
   openLetter,
   paste,
 } from './support/adding';
+import { button } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const format = (page: Page, name: string) =>

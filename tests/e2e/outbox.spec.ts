@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 import {
   addButton,
   arrived,
-  button,
   capsuleOfTwo,
   draftPhotos,
   draftIsSaved,
@@ -13,6 +12,7 @@ import {
   letterBox,
   openLetter,
 } from './support/adding';
+import { button } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const rows = (page: Page) => page.getByTestId('outbox-row');

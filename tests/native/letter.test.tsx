@@ -23,7 +23,7 @@ jest.mock(
   '../../node_modules/react-native-enriched-html/lib/module/spec/EnrichedTextInputNativeComponent',
   () => ({
     __esModule: true,
-    default: 'EnrichedTextInputView',
+    default: jest.requireActual('react-native').View,
     Commands: { toggleBold: jest.fn(), setValue: jest.fn(), setSelection: jest.fn() },
   }),
 );

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { Button, Glass, goBack, Notice, Screen, Sheet, showToast } from '@/components/kit';
@@ -8,7 +9,6 @@ import { isRefusal } from '@/domain/refusals';
 import { DAY } from '@/domain/time';
 import type { OpenedCapsule } from '@/services/capsules';
 import { type Draft, draftOfMemory, editedDetails } from '@/services/drafts/draft';
-import { isSameDraft } from '@/services/drafts/savedDraft';
 import type { OpenedMemory } from '@/services/memories';
 import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
@@ -41,7 +41,7 @@ export function EditForm({ capsule, memory, onOutdated }: Props): ReactNode {
     kind: memory.kind,
     saved,
     start,
-    onChange: (values) => saved.update(isSameDraft(values, start) ? null : values),
+    onChange: (values) => saved.update(isEqual(values, start) ? null : values),
   });
   const generation = useFromDrafts(() => saved.state.generation);
   const editedRevision = useFromDrafts(() => saved.value?.revision);

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { MemoryKind } from '@/domain/model';
 import { type Draft, sendableDraft } from '@/services/drafts/draft';
-import { isSameDraft, type SavedDraft } from '@/services/drafts/savedDraft';
+import type { SavedDraft } from '@/services/drafts/savedDraft';
 
 import { useFromDrafts } from './useDrafts';
 
@@ -31,7 +32,7 @@ export function useDraftForm({ kind, saved, start, onChange }: Options): DraftFo
   const report = useEffectEvent((values: Draft) => {
     // Between being replaced and being drawn again, the form still holds the old draft.
     if (saved.state.generation !== generation) return;
-    if (!isSameDraft(values, saved.value ?? start)) onChange(values);
+    if (!isEqual(values, saved.value ?? start)) onChange(values);
   });
 
   useLayoutEffect(() => {

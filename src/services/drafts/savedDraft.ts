@@ -1,4 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { DecryptionError } from '@/crypto/errors';
@@ -51,16 +52,16 @@ export class SavedDraft extends EventEmitter<{ changed: [] }> {
       throw error;
     });
     const value = stored?.draft ?? null;
-    if (turn !== this.turns || isSameDraft(value, this.value)) return;
+    if (turn !== this.turns || isEqual(value, this.value)) return;
     this.value = value;
     this.savedAt = stored?.savedAt ?? 0;
     this.setState({ generation: this.state.generation + 1 });
   }
 
-  /** Keeps a copy, since a form changes its values in place. */
+  /** Keeps a copy, since a form assigns to its fields in place. */
   update(value: Draft | null): void {
-    if (isSameDraft(value, this.value)) return;
-    this.value = value && draft.parse(value);
+    if (isEqual(value, this.value)) return;
+    this.value = value && { ...value, notes: { ...value.notes } };
     this.turns++;
     this.isAhead = true;
     this.writing ??= this.writeWhileAhead();
@@ -112,10 +113,4 @@ export class SavedDraft extends EventEmitter<{ changed: [] }> {
     this.state = { ...this.state, ...changes };
     this.emit('changed');
   }
-}
-
-/** Compared as parsed, which puts the keys in one order. */
-export function isSameDraft(one: Draft | null, other: Draft | null): boolean {
-  const [a, b] = [one, other].map((value) => JSON.stringify(value && draft.parse(value)));
-  return a === b;
 }
