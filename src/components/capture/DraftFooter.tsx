@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconButton, Notice, Text } from '@/components/kit';
-import { FormatBar } from '@/components/letter/FormatBar';
+import { FORMAT_BAR_WIDTH, FormatBar } from '@/components/letter/FormatBar';
 import type { LetterTools } from '@/components/letter/useLetterTools';
 import { LIMITS } from '@/domain/limits';
 import type { Draft } from '@/services/drafts/draft';
@@ -93,6 +93,9 @@ interface Props extends SaveProps {
 export function DraftFooter({ control, letterTools, children, ...save }: Props): ReactNode {
   const t = useT();
   const isTyping = useIsKeyboardOpen();
+  // On the narrowest phones the tools reach into the gutters.
+  const room = useWindowDimensions().width - 2 * spacing.gutter;
+  const marginHorizontal = Math.min(0, (room - FORMAT_BAR_WIDTH) / 2);
   return (
     <>
       <SaveFailure saved={save.saved} />
@@ -106,7 +109,7 @@ export function DraftFooter({ control, letterTools, children, ...save }: Props):
         )
       )}
       {(letterTools || isTyping) && (
-        <View style={[styles.row, styles.tools]}>
+        <View style={[styles.row, styles.tools, { marginHorizontal }]}>
           {letterTools && <FormatBar tools={letterTools} />}
           {isTyping && (
             <IconButton

@@ -1,5 +1,6 @@
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/kit';
 import { LetterEditor } from '@/components/letter/LetterEditor';
@@ -42,8 +43,10 @@ export function LetterCount({ length }: { length: number }): ReactNode {
   const format = useFormat();
   const limit = LIMITS.letterCharacters;
   return (
-    <Text variant="micro" tone={length > limit ? 'danger' : 'tertiary'}>
+    <Text variant="micro" tone={length > limit ? 'danger' : 'tertiary'} style={styles.count}>
       {[length, limit].map(format.number).join(' / ')}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexShrink: 0, fontVariant: ['tabular-nums'] } });

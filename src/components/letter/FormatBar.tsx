@@ -40,6 +40,9 @@ function GlyphView({ glyph, color }: { glyph: Glyph; color: string }): ReactNode
   );
 }
 
+/** What the bar needs to show every button without scrolling. */
+export const FORMAT_BAR_WIDTH = Object.keys(GLYPHS).length * sizes.target + spacing.xs;
+
 export function FormatBar({ tools }: { tools: LetterTools }): ReactNode {
   const t = useT();
   const states = useSignal(tools.formats);

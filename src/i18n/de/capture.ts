@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export const capture: Catalogue['capture'] = {
-  title: 'Erinnerung hinzufügen',
+  title: 'Neue Erinnerung',
   kindLabel: 'Art der Erinnerung',
   kind: {
     photo: 'Foto',
@@ -54,8 +54,8 @@ export const capture: Catalogue['capture'] = {
   },
   notAdded: 'Nicht hinzugefügt. Dein Entwurf bleibt erhalten.',
   draft: {
-    saved: 'Entwurf auf diesem Gerät gespeichert',
-    saving: 'Entwurf wird gespeichert …',
+    saved: 'Entwurf gespeichert',
+    saving: 'Wird gespeichert …',
     notSaved: 'Dein Entwurf ist noch da, aber nicht gespeichert. Lass die App offen.',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Diesen Entwurf verwerfen?',

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export const capture: Catalogue['capture'] = {
-  title: 'Añadir un recuerdo',
+  title: 'Nuevo recuerdo',
   kindLabel: 'Tipo de recuerdo',
   kind: {
     photo: 'Foto',
@@ -53,7 +53,7 @@ export const capture: Catalogue['capture'] = {
   },
   notAdded: 'No se añadió. Tu borrador se conserva.',
   draft: {
-    saved: 'Borrador guardado en este dispositivo',
+    saved: 'Borrador guardado',
     saving: 'Guardando el borrador…',
     notSaved: 'Tu borrador sigue aquí, pero sin guardar. No cierres la app.',
     discard: 'Borrar el borrador',

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export const capture: Catalogue['capture'] = {
-  title: 'Ajouter un souvenir',
+  title: 'Nouveau souvenir',
   kindLabel: 'Type de souvenir',
   kind: {
     photo: 'Photo',
@@ -54,8 +54,8 @@ export const capture: Catalogue['capture'] = {
   },
   notAdded: 'Non ajouté. Ton brouillon est conservé.',
   draft: {
-    saved: 'Brouillon enregistré sur cet appareil',
-    saving: 'Enregistrement du brouillon…',
+    saved: 'Brouillon enregistré',
+    saving: 'Enregistrement…',
     notSaved: "Ton brouillon est toujours là, mais pas enregistré. Garde l'app ouverte.",
     discard: 'Supprimer le brouillon',
     discardTitle: 'Supprimer ce brouillon ?',

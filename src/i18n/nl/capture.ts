@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export const capture: Catalogue['capture'] = {
-  title: 'Herinnering toevoegen',
+  title: 'Nieuwe herinnering',
   kindLabel: 'Soort herinnering',
   kind: {
     photo: 'Foto',
@@ -54,7 +54,7 @@ export const capture: Catalogue['capture'] = {
   },
   notAdded: 'Niet toegevoegd. Je concept is bewaard.',
   draft: {
-    saved: 'Concept op dit apparaat opgeslagen',
+    saved: 'Concept opgeslagen',
     saving: 'Concept opslaan…',
     notSaved: 'Je concept is er nog, maar is niet opgeslagen. Houd de app open.',
     discard: 'Concept weggooien',
