@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { toBase64 } from '@/crypto/encoding';
 import type { Bytes } from '@/crypto/engine';
@@ -25,6 +26,10 @@ const { useCoverQuery } = serverApi.injectEndpoints({
 export function useCoverUri(capsule: Covered | undefined): string | null {
   const isOnline = useIsOnline();
   const wanted = capsule?.coverMediaId && { id: capsule.id, coverMediaId: capsule.coverMediaId };
-  const { data } = useCoverQuery(wanted && isOnline ? wanted : skipToken);
-  return (wanted && data) || null;
+  const { currentData, isError, refetch } = useCoverQuery(wanted || skipToken);
+  const retry = useEffectEvent(() => isError && refetch());
+  useEffect(() => {
+    if (isOnline) retry();
+  }, [isOnline]);
+  return currentData ?? null;
 }

@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,7 +13,6 @@ import {
   Field,
   FormField,
   Glass,
-  goBack,
   Screen,
   Text,
 } from '@/components/kit';
@@ -50,8 +51,10 @@ interface CapsuleFormProps {
 export function CapsuleForm({ capsule, onSubmit }: CapsuleFormProps): ReactNode {
   const t = useT();
   const format = useFormat();
+  const navigation = useNavigation();
   const now = useNow();
   const [failure, setFailure] = useState<unknown>();
+  const [isSent, setIsSent] = useState(false);
   const [cover, setCover] = useState<Bytes | null>();
   const [initial] = useState(() => ({
     title: capsule?.title ?? '',
@@ -81,34 +84,38 @@ export function CapsuleForm({ capsule, onSubmit }: CapsuleFormProps): ReactNode 
 
   const submit = handleSubmit(async ({ title, opensAt }) => {
     setFailure(undefined);
+    setIsSent(true);
     const changes = {
       title: title === initial.title ? undefined : title,
       opensAt: opensAt === initial.opensAt ? undefined : opensAt,
       cover,
     };
-    await onSubmit({ title, opensAt, cover: cover ?? null }, changes).catch(setFailure);
+    await onSubmit({ title, opensAt, cover: cover ?? null }, changes).catch((error: unknown) => {
+      setFailure(error);
+      setIsSent(false);
+    });
   });
 
-  async function leave(): Promise<void> {
+  usePreventRemove(isChanged && !isSent, async ({ data }) => {
     const question = {
       title: t('capsule.form.discardTitle'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('capsule.form.keepEditing'),
       isDanger: true,
     };
-    if (!isChanged || (await confirm(question))) goBack();
-  }
+    if (await confirm(question)) navigation.dispatch(data.action);
+  });
 
   return (
     <Screen
-      back={leave}
+      back
       title={t(capsule ? 'capsule.form.settingsTitle' : 'capsule.form.newTitle')}
       footer={
         <>
           <FailureNotice error={failure} />
           <Button
             label={t(capsule ? 'common.save' : 'capsule.form.create')}
-            isBusy={formState.isSubmitting}
+            isBusy={isSent}
             isDisabled={Boolean(capsule) && !isChanged}
             onPress={submit}
           />

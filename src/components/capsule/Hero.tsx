@@ -32,8 +32,8 @@ function Counts({ capsule }: { capsule: OpenedCapsule }): ReactNode {
   const { byReview, approvedByKind } = capsule.counts;
   const isCollecting = capsule.state === 'collecting';
   const figures = isCollecting
-    ? REVIEW_ORDER.map((review) => [t(`capsule.hero.review.${review}`), byReview[review]] as const)
-    : MEMORY_KINDS.map((kind) => [t(`capsule.hero.kind.${kind}`), approvedByKind[kind]] as const);
+    ? REVIEW_ORDER.map((review) => [`review.${review}`, byReview[review]] as const)
+    : MEMORY_KINDS.map((kind) => [`kind.${kind}`, approvedByKind[kind]] as const);
   const whose = memoryScope(capsule).othersOrdinary ? 'inside' : 'yoursInside';
   return (
     <View style={styles.counts}>
@@ -41,11 +41,11 @@ function Counts({ capsule }: { capsule: OpenedCapsule }): ReactNode {
         <Text variant="label">{t(`capsule.hero.${whose}`, { count: byReview.approved })}</Text>
       )}
       <View style={styles.figures}>
-        {figures.map(([label, count], index) => (
-          <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
+        {figures.map(([name, count], index) => (
+          <View key={name} accessible style={[styles.figure, index > 0 && styles.divided]}>
             <Text variant="cardTitle">{format.number(count)}</Text>
             <Text variant="micro" tone="tertiary">
-              {label}
+              {t(`capsule.hero.${name}`, { count })}
             </Text>
           </View>
         ))}

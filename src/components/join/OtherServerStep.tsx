@@ -25,15 +25,12 @@ export function OtherServerStep({ invitation }: { invitation: ReceivedInvitation
 
   const openInBrowser = (): unknown => Linking.openURL(invitationLink(server, secret));
   const canSwitch = serverAddress.set && !isSignedIn;
+  const intro = canSwitch ? 'switchIntro' : serverAddress.set ? 'signedInIntro' : 'webIntro';
   return (
     <CenteredScreen
       back={leaveJoin}
       title={t(serverAddress.get() ? 'people.join.server.title' : 'people.join.invited')}
-      intro={
-        isSignedIn
-          ? t('people.join.server.signedInIntro', { current: serverAddress.get() })
-          : t('people.join.server.switchIntro')
-      }
+      intro={t(`people.join.server.${intro}`, { current: serverAddress.get() })}
     >
       <Glass isPadded>
         <Text variant="subtitle" isCentered>

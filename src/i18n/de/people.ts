@@ -96,6 +96,8 @@ export const people: Catalogue['people'] = {
         'Du bist bei %{current} angemeldet, und dein Konto bleibt dort. Öffne die Einladung im Browser, oder melde dich in den Einstellungen ab und öffne sie erneut.',
       use: 'Diesen Server verwenden',
       openThere: 'Dort öffnen',
+      webIntro:
+        'Diese Kapsel liegt auf dem Server unten, der eigene Konten hat. Mach nur weiter, wenn du der einladenden Person vertraust.',
     },
   },
 };

@@ -94,6 +94,8 @@ export const people = {
         "You're signed in at %{current}, and your account stays there. Open the invitation in a browser, or sign out in Settings and open it again.",
       use: 'Use this server',
       openThere: 'Open it there',
+      webIntro:
+        'This capsule lives on the server below, which has its own accounts. Go on only if you trust who invited you.',
     },
   },
 };

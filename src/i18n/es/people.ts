@@ -96,6 +96,8 @@ export const people: Catalogue['people'] = {
         'Tu sesión está en %{current} y tu cuenta se queda allí. Abre la invitación en un navegador, o cierra sesión en Ajustes y ábrela de nuevo.',
       use: 'Usar este servidor',
       openThere: 'Abrirla allí',
+      webIntro:
+        'Esta cápsula está en el servidor de abajo, que tiene sus propias cuentas. Sigue solo si confías en quien te invitó.',
     },
   },
 };

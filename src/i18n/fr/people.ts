@@ -97,6 +97,8 @@ export const people: Catalogue['people'] = {
         "Ta session est ouverte sur %{current} et ton compte y reste. Ouvre l'invitation dans un navigateur, ou déconnecte-toi dans les réglages et rouvre-la.",
       use: 'Utiliser ce serveur',
       openThere: "L'ouvrir là-bas",
+      webIntro:
+        "Cette capsule se trouve sur le serveur ci-dessous, qui a ses propres comptes. Ne continue que si tu fais confiance à l'expéditeur.",
     },
   },
 };

@@ -96,6 +96,8 @@ export const people: Catalogue['people'] = {
         'Je bent ingelogd bij %{current} en je account blijft daar. Open de uitnodiging in een browser, of log uit in Instellingen en open ze opnieuw.',
       use: 'Deze server gebruiken',
       openThere: 'Daar openen',
+      webIntro:
+        'Deze capsule staat op de server hieronder, die eigen accounts heeft. Ga alleen door als je de afzender vertrouwt.',
     },
   },
 };

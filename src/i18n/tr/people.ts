@@ -95,6 +95,8 @@ export const people: Catalogue['people'] = {
         "%{current} üzerinde oturumun açık ve hesabın orada kalır. Daveti tarayıcıda aç ya da Ayarlar'dan çıkış yapıp yeniden aç.",
       use: 'Bu sunucuyu kullan',
       openThere: 'Orada aç',
+      webIntro:
+        'Bu kapsül, kendi hesapları olan aşağıdaki sunucuda. Yalnızca seni davet edene güveniyorsan devam et.',
     },
   },
 };

@@ -1,0 +1,69 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { redirectSystemPath } from '@/app/+native-intent';
+import { JoinScreen } from '@/components/join/JoinScreen';
+import { serverAddress } from '@/platform/serverAddress';
+import { appLinkOf, readInvitation } from '@/services/receivedInvitation';
+import { ClientProvider } from '@/state/ClientProvider';
+
+import { startPhoneWorld } from './support/phoneWorld';
+
+jest.mock('expo-router', () => ({
+  router: { setParams: jest.fn() },
+  useLocalSearchParams: () => ({}),
+  Redirect: () => null,
+}));
+
+let world;
+let invitation;
+let pin;
+let ada;
+let capsuleId;
+
+beforeAll(async () => {
+  world = await startPhoneWorld();
+  ada = await world.person('Ada');
+  capsuleId = await ada.createCapsule();
+  const made = await ada.client.people.invite(capsuleId, 'contributor');
+  invitation = readInvitation(made.link, '');
+  pin = made.pin;
+});
+afterAll(() => world.close());
+
+async function openLink(link) {
+  expect(await redirectSystemPath({ path: link })).toBe('/join');
+  render(<JoinScreen />, { wrapper: ClientProvider });
+}
+
+test('a phone without a session takes the server of a link only when asked to', async () => {
+  serverAddress.set('');
+  await openLink(appLinkOf(invitation));
+
+  const accept = await screen.findByRole('button', { name: 'Use this server' });
+  expect(serverAddress.get()).toBe('');
+  fireEvent.press(accept);
+  await screen.findByRole('button', { name: 'Create an account' });
+  expect(serverAddress.get()).toBe(world.url);
+});
+
+test("a signed-in phone stays with its server, and joins by that server's link", async () => {
+  await world.signInPhone(await world.person('Bo'));
+  await openLink(appLinkOf({ ...invitation, server: 'https://far.test' }));
+  await screen.findByText(/You're signed in at/);
+  expect(screen.queryByRole('button', { name: 'Use this server' })).toBeNull();
+  expect(serverAddress.get()).toBe(world.url);
+  screen.unmount();
+
+  await openLink(appLinkOf(invitation));
+  fireEvent.changeText(await screen.findByLabelText('PIN'), pin);
+  fireEvent.press(screen.getByRole('button', { name: 'Ask to join' }));
+  await waitFor(() => expect(router.setParams).toHaveBeenCalledWith({ waitingFor: capsuleId }));
+  expect((await ada.client.capsules.get(capsuleId)).counts.requests).toBe(1);
+});
+
+test('other links pass through untouched', async () => {
+  expect(await redirectSystemPath({ path: 'timecapsule://settings' })).toBe(
+    'timecapsule://settings',
+  );
+});
