@@ -32,7 +32,7 @@ test('acceptance 2: a past opening day is refused and nothing is saved', async (
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Title')).toHaveValue('Our wedding');
-  await page.evaluate('history.back()');
+  await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(button(page, 'Create your first capsule')).toBeVisible();
 });
