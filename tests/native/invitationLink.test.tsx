@@ -5,6 +5,7 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { JoinScreen } from '@/components/join/JoinScreen';
 import { serverAddress } from '@/platform/serverAddress';
 import { appLinkOf, readInvitation } from '@/services/receivedInvitation';
+import { getClient } from '@/state/client';
 import { ClientProvider } from '@/state/ClientProvider';
 
 import { startPhoneWorld } from './support/phoneWorld';
@@ -23,6 +24,7 @@ let capsuleId;
 
 beforeAll(async () => {
   world = await startPhoneWorld();
+  await getClient().start();
   ada = await world.person('Ada');
   capsuleId = await ada.createCapsule();
   const made = await ada.client.people.invite(capsuleId, 'contributor');

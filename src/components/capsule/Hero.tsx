@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glass, Text } from '@/components/kit';
 import { MEMORY_KINDS } from '@/domain/model';
@@ -14,13 +14,16 @@ import { CapsuleCover } from './CapsuleCover';
 import { MemberFaces } from './MemberFaces';
 
 const REVIEW_ORDER = ['approved', 'pending', 'left_out'] as const;
+/** Below this width the longest countdowns would take two lines. */
+const NARROW_SCREEN = 360;
 
 function Countdown({ opensAt }: { opensAt: string }): ReactNode {
   const t = useT();
   const format = useFormat();
   const left = Date.parse(opensAt) - useNow(SECOND);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
   return (
-    <Text variant="innerTitle" role="timer">
+    <Text variant={isNarrow ? 'cardTitle' : 'innerTitle'} role="timer">
       {left > 0 ? format.countdown(left) : t('capsule.openingNow')}
     </Text>
   );

@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const capsule: Catalogue['capsule'] = {
   untitled: 'Unlesbarer Titel',
   state: {
-    collecting: 'Sammelt',
+    collecting: 'Sammelphase',
     sealed: 'Versiegelt',
     open: 'Geöffnet',
   },
@@ -34,7 +34,7 @@ export const capsule: Catalogue['capsule'] = {
     },
   },
   hero: {
-    opensIn: 'Zeit bis zur Öffnung',
+    opensIn: 'Bis zur Öffnung',
     opened: 'Geöffnet',
     inside: { one: '%{count} Erinnerung darin', other: '%{count} Erinnerungen darin' },
     yoursInside: {
@@ -43,7 +43,7 @@ export const capsule: Catalogue['capsule'] = {
     },
     review: {
       approved: 'Angenommen',
-      pending: 'Wartend',
+      pending: 'Ungeprüft',
       left_out: 'Weggelassen',
     },
     kind: {
@@ -64,7 +64,7 @@ export const capsule: Catalogue['capsule'] = {
     newTitle: 'Neue Kapsel',
     settingsTitle: 'Einstellungen der Kapsel',
     title: 'Titel',
-    titleExample: 'Unsere Hochzeit, Mia wird 18…',
+    titleExample: 'Mia wird 18',
     addCover: 'Titelbild wählen',
     changeCover: 'Titelbild ändern',
     removeCover: 'Titelbild entfernen',

@@ -59,7 +59,7 @@ export const capsule = {
     newTitle: 'New capsule',
     settingsTitle: 'Capsule settings',
     title: 'Title',
-    titleExample: 'Our wedding, Mia turns 18…',
+    titleExample: 'Mia turns 18',
     addCover: 'Add a cover',
     changeCover: 'Change cover',
     removeCover: 'Remove cover',

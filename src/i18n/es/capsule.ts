@@ -61,7 +61,7 @@ export const capsule: Catalogue['capsule'] = {
     newTitle: 'Nueva cápsula',
     settingsTitle: 'Ajustes de la cápsula',
     title: 'Título',
-    titleExample: 'Nuestra boda, los 18 de Mía…',
+    titleExample: 'Los 18 de Mía',
     addCover: 'Añadir portada',
     changeCover: 'Cambiar portada',
     removeCover: 'Quitar portada',

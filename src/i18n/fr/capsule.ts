@@ -64,7 +64,7 @@ export const capsule: Catalogue['capsule'] = {
     newTitle: 'Nouvelle capsule',
     settingsTitle: 'Réglages de la capsule',
     title: 'Titre',
-    titleExample: 'Notre mariage, les 18 ans de Mia…',
+    titleExample: 'Les 18 ans de Mia',
     addCover: 'Ajouter une couverture',
     changeCover: 'Changer la couverture',
     removeCover: 'Retirer la couverture',

@@ -64,7 +64,7 @@ export const capsule: Catalogue['capsule'] = {
     newTitle: 'Nieuwe capsule',
     settingsTitle: 'Instellingen van de capsule',
     title: 'Titel',
-    titleExample: 'Onze bruiloft, Mia wordt 18…',
+    titleExample: 'Mia wordt 18',
     addCover: 'Omslag kiezen',
     changeCover: 'Omslag wijzigen',
     removeCover: 'Omslag verwijderen',

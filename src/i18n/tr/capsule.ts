@@ -31,7 +31,7 @@ export const capsule: Catalogue['capsule'] = {
     requests: { one: '%{count} kişi katılmak istiyor', other: '%{count} kişi katılmak istiyor' },
   },
   hero: {
-    opensIn: 'Açılmasına kalan',
+    opensIn: 'Açılışa kalan',
     opened: 'Açıldı',
     inside: { one: 'İçinde %{count} anı var', other: 'İçinde %{count} anı var' },
     yoursInside: {
@@ -61,7 +61,7 @@ export const capsule: Catalogue['capsule'] = {
     newTitle: 'Yeni kapsül',
     settingsTitle: 'Kapsül ayarları',
     title: 'Başlık',
-    titleExample: 'Düğünümüz, Ela 18 yaşında…',
+    titleExample: 'Ela 18 yaşında',
     addCover: 'Kapak ekle',
     changeCover: 'Kapağı değiştir',
     removeCover: 'Kapağı kaldır',
