@@ -108,8 +108,8 @@ describe('notifications on a phone', () => {
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 
     const inDays = (days) => owner.client.clock.now() + days * DAY + MINUTE;
-    const capsuleId = await owner.createCapsule({ opensAt: inDays(100) });
-    await owner.add(capsuleId, sampleLetter('Hello'));
+    const capsuleId = await act<string>(() => owner.createCapsule({ opensAt: inDays(100) }));
+    await act(() => owner.add(capsuleId, sampleLetter('Hello')));
     await waitFor(() =>
       expect(daysAhead()).toEqual([
         ['fading_soon', 23],
@@ -118,7 +118,7 @@ describe('notifications on a phone', () => {
       ]),
     );
 
-    await owner.client.capsules.update(capsuleId, { opensAt: inDays(5) });
+    await act(() => owner.client.capsules.update(capsuleId, { opensAt: inDays(5) }));
     await waitFor(() =>
       expect(daysAhead()).toEqual([
         ['fading_soon', 4],
