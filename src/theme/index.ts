@@ -12,6 +12,7 @@ export const colors = {
   white: '#FFFFFF',
   paper: '#F7F4F7',
 
+  glass: 'rgba(255,255,255,0.30)',
   /** Controls inside glass are translucent white, never glass themselves. */
   control: 'rgba(255,255,255,0.52)',
   controlDense: 'rgba(255,255,255,0.88)',

@@ -1,10 +1,8 @@
 import { sampleLetter } from '../../tools/support/sampleMemories';
+import { button, heading, toast as alertSaying } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const alertSaying = (page, text) => page.getByRole('alert').filter({ hasText: text });
 const shownWords = (page) => page.getByTestId('phrase-word');
 
 async function signIn(page, { email, password }) {

@@ -1,9 +1,9 @@
 import { DAY } from '@/domain/time';
 
 import { sampleLetter } from '../../tools/support/sampleMemories';
+import { toast } from './support/capsuleScreens';
 import { expect, test } from './support/fixtures';
 
-const toast = (page, text) => page.getByRole('alert').filter({ hasText: text });
 const follow = (page, text) =>
   toast(page, text).getByRole('button', { name: 'Take a look' }).click();
 

@@ -9,7 +9,10 @@ interface GlassProps extends ViewProps {
   radius?: keyof typeof radii;
   /** Gives the panel its usual padding, and a gap between its children. */
   isPadded?: boolean;
-  /** Milkier, for glass that floats over photos or text. */
+  /**
+   * Milkier and blurred, for glass that floats over photos or text. Over the backdrop, which is
+   * soft already, a blur would hardly show and would triple the cost of a frame without a GPU.
+   */
   isDense?: boolean;
 }
 
@@ -29,7 +32,7 @@ export function Glass({
         <GlassView colorScheme="light" style={layer} />
       ) : (
         <>
-          <BlurView intensity={60} style={layer} />
+          {isDense && <BlurView intensity={60} style={layer} />}
           <View style={[layer, styles.edge, isDense && styles.dense]} />
         </>
       )}
@@ -42,6 +45,6 @@ const styles = StyleSheet.create({
   panel: { boxShadow: shadows.glass },
   padded: { padding: spacing.lg, gap: spacing.lg },
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  edge: { boxShadow: shadows.glassEdge },
+  edge: { backgroundColor: colors.glass, boxShadow: shadows.glassEdge },
   dense: { backgroundColor: colors.controlDense },
 });
