@@ -14,8 +14,8 @@ const WORKERS = Math.min(navigator.hardwareConcurrency, 4);
 /** Each holds a whole picture several times over. */
 const HEIC_WORKERS = Math.ceil(WORKERS / 2);
 
-/** More than there are workers, so that none rests while a finished photo is being encrypted. */
-export const PHOTO_LOOKAHEAD = WORKERS + 2;
+/** More than there are workers, so that none rests while finished photos are being encrypted. */
+export const PHOTO_LOOKAHEAD = 2 * WORKERS;
 
 const inPhotoWorker = createWorkerPool<PhotoWorker>(
   WORKERS,

@@ -25,14 +25,15 @@ function startBatch(names: string[], deliver = async (_name: string) => {}) {
 }
 
 test('photos arrive in the order picked, with only a few in memory at once', async () => {
-  const batch = startBatch(['a', 'b', 'c', 'd', 'e']);
+  const delivered: string[] = [];
+  const batch = startBatch(['a', 'b', 'c', 'd', 'e'], async (name) => void delivered.push(name));
   await batch.finish('c');
   await batch.finish('b');
   expect([...batch.preparing.keys()]).toEqual(['a', 'b', 'c']);
-  expect(batch.settled).toEqual([]);
+  expect(delivered).toEqual([]);
   for (const name of ['a', 'e', 'd']) await batch.finish(name);
   await batch.done;
-  expect(batch.settled).toEqual(['a', 'b', 'c', 'd', 'e']);
+  expect(delivered).toEqual(['a', 'b', 'c', 'd', 'e']);
 });
 
 test('a bad file or a failed save costs only that photo', async () => {
@@ -48,10 +49,14 @@ test('a bad file or a failed save costs only that photo', async () => {
 });
 
 test('stopping delivers nothing more and leaves no readable copy', async () => {
-  const batch = startBatch(['a', 'b', 'c', 'd', 'e'], async () => batch.stopper.abort());
+  const delivered: string[] = [];
+  const batch = startBatch(['a', 'b', 'c', 'd', 'e'], async (name) => {
+    delivered.push(name);
+    batch.stopper.abort();
+  });
   for (const name of ['a', 'b', 'c']) await batch.finish(name);
   await batch.done;
-  expect(batch.settled).toEqual(['a']);
+  expect(delivered).toEqual(['a']);
   expect(batch.preparing.size).toBe(3);
   for (const file of batch.files) expect(file.discard).toHaveBeenCalledOnce();
 });

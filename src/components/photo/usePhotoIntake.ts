@@ -9,7 +9,7 @@ import type { PreparedMemory } from '@/services/preparedMemory';
 export interface PhotoIntakeProps {
   /** How many more photos fit in the batch. */
   room: number;
-  /** Called for one photo at a time, in the order picked, also after the component has gone. */
+  /** Called in the order picked, a few at once, also after the component has gone. */
   onPrepared(prepared: PreparedMemory, fileName?: string): Promise<void>;
   onBusyChange?(isBusy: boolean): void;
 }
@@ -66,7 +66,6 @@ export function usePhotoIntake(props: PhotoIntakeProps): PhotoIntake {
         prepare: async (file) => toPreparedMemory(await preparePickedPhoto(file)),
         deliver: (prepared, { name }) => latest.current.onPrepared(prepared, name),
         onSettled({ name }, failure) {
-          if (run.stopper.signal.aborted) return;
           setIntake((current) => ({
             ...current,
             settled: current.settled + 1,

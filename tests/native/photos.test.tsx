@@ -1,0 +1,204 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import sharp from 'sharp';
+
+import { PhotoCapture } from '@/components/photo/PhotoCapture';
+import { pickCover } from '@/components/photo/pickCover';
+import { takeInterruptedPick } from '@/platform/mediaPicker';
+import { Problem } from '@/services/problems';
+
+import {
+  cameraPhoto,
+  ORIENTATIONS,
+  quarterColours,
+  quarters,
+  SECRET_PLACE,
+  UPRIGHT,
+} from '../support/photoFiles';
+import { cachedFile, unreleased } from './support/imageManipulator';
+
+jest.mock('expo-image-manipulator', () => jest.requireActual('./support/imageManipulator'));
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible', Current: 'current' },
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+const picker = jest.mocked(ImagePicker);
+const CANCELLED = { canceled: true, assets: null } as const;
+const onPrepared = jest.fn().mockResolvedValue(undefined);
+const onBusyChange = jest.fn();
+
+async function picked(files: Record<string, Buffer | Promise<Buffer>>, type = 'image') {
+  const assets = Object.entries(files).map(async ([fileName, file]) => {
+    return { uri: cachedFile('ImagePicker', await file).uri, fileName, type };
+  });
+  return { canceled: false, assets: await Promise.all(assets) } as ImagePicker.ImagePickerResult;
+}
+
+async function show(room = 50) {
+  render(<PhotoCapture {...{ room, onPrepared, onBusyChange }} />);
+  await act(async () => {});
+}
+
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+/** What was handed over, by file name, once the batch has ended. */
+async function delivered() {
+  await waitFor(() => expect(onBusyChange).toHaveBeenLastCalledWith(false));
+  const photos = onPrepared.mock.calls.map(async ([{ parts, ...prepared }, name]) => {
+    const read = async (part: string) => Buffer.from(await parts[part].read(0, parts[part].size));
+    return {
+      name,
+      ...prepared,
+      files: await Promise.all(['full', 'preview', 'thumbnail'].map(read)),
+    };
+  });
+  return Promise.all(photos);
+}
+
+function filesUnder(folder: Directory): string[] {
+  const entries = folder.exists ? folder.list() : [];
+  return entries.flatMap((entry) => (entry instanceof Directory ? filesUnder(entry) : entry.uri));
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  picker.getPendingResultAsync.mockResolvedValue(null);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as never);
+});
+
+afterEach(async () => {
+  await waitFor(() => expect(filesUnder(Paths.cache)).toEqual([]));
+  expect(unreleased.size).toBe(0);
+});
+
+test('library photos come as originals, and go on in order, upright and without their place', async () => {
+  const files = ORIENTATIONS.map((orientation) => [
+    `${orientation}.jpg`,
+    cameraPhoto({ orientation }),
+  ]);
+  picker.launchImageLibraryAsync.mockResolvedValue(
+    await picked({
+      ...Object.fromEntries(files),
+      'turned.png': cameraPhoto({ format: 'png', orientation: 5 }),
+      'converted.avif': cameraPhoto({ format: 'avif' }),
+    }),
+  );
+  await show();
+  await press('Choose photos');
+
+  const photos = await delivered();
+  expect(photos.map(({ name }) => name.split('.')[0]).join()).toBe(
+    '1,2,3,4,5,6,7,8,turned,converted',
+  );
+  for (const photo of photos) {
+    expect(photo).toMatchObject({ takenDay: '2021-07-04', content: { width: 96, height: 64 } });
+    for (const file of photo.files) {
+      expect(await quarterColours(file)).toEqual(UPRIGHT);
+      expect([SECRET_PLACE, 'Encoder'].filter((text) => file.includes(text))).toEqual([]);
+    }
+  }
+  expect(photos.at(-1).content.mimeType).toBe('image/jpeg');
+  expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
+  );
+  expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a panorama gets a tile from its middle, and transparency does not turn black', async () => {
+  const clear = { width: 20, height: 20, channels: 4, background: '#00000000' } as const;
+  picker.launchImageLibraryAsync.mockResolvedValue(
+    await picked({
+      'wide.jpg': cameraPhoto({ image: quarters({ width: 4000, height: 800 }), orientation: 6 }),
+      'sticker.png': sharp({ create: clear }).png().toBuffer(),
+    }),
+  );
+  await show();
+  await press('Choose photos');
+
+  const [wide, sticker] = await delivered();
+  expect(await sharp(wide.files[1]).metadata()).toMatchObject({ width: 1600, height: 320 });
+  expect(await sharp(wide.files[2]).metadata()).toMatchObject({ width: 512, height: 341 });
+  expect((await sharp(sticker.files[2]).stats()).isOpaque).toBe(false);
+});
+
+test('an empty file, a full disk and too many are each explained, and the rest is kept', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(
+    await picked({
+      'empty.jpg': Buffer.alloc(0),
+      'unsaved.jpg': cameraPhoto(),
+      'good.jpg': cameraPhoto(),
+      'extra.jpg': cameraPhoto(),
+    }),
+  );
+  onPrepared.mockRejectedValueOnce(new Problem('device_full'));
+  await show(3);
+  await press('Add more');
+
+  expect((await delivered()).map(({ name }) => name)).toEqual(['unsaved.jpg', 'good.jpg']);
+  expect(screen.getByText(/empty\.jpg: The file is empty/)).toBeOnTheScreen();
+  expect(screen.getByText(/unsaved\.jpg: This device is out of space/)).toBeOnTheScreen();
+  expect(screen.getByText(/the first 3 were kept/)).toBeOnTheScreen();
+});
+
+test('the camera is asked for when first needed, and a denial leads to Settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false } as never);
+  await show();
+  await press('Take a photo');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+
+  picker.launchCameraAsync.mockResolvedValue(await picked({ 'shot.jpg': cameraPhoto() }));
+  await press('Take a photo');
+  expect(await delivered()).toHaveLength(1);
+  expect(screen.queryByText('Camera access is off')).toBeNull();
+});
+
+test.each([
+  ['Take a photo', 'launchCameraAsync', /camera could not be opened/],
+  ['Choose photos', 'launchImageLibraryAsync', /photos could not be opened/],
+] as const)(
+  '"%s" survives a cancel, a failure and a zero-byte result',
+  async (name, launch, failure) => {
+    await show();
+    picker[launch].mockResolvedValueOnce(CANCELLED);
+    await press(name);
+    expect(onBusyChange).not.toHaveBeenCalled();
+
+    picker[launch].mockRejectedValueOnce(new Error('ERR_FAILED_TO_READ_IMAGE'));
+    await press(name);
+    expect(screen.getByText(failure)).toBeOnTheScreen();
+
+    picker[launch].mockResolvedValueOnce(await picked({ 'shot.jpg': Buffer.alloc(0) }));
+    await press(name);
+    expect(await delivered()).toEqual([]);
+    expect(screen.getByText(/shot\.jpg: The file is empty/)).toBeOnTheScreen();
+  },
+);
+
+test('what was picked while Android had ended the app is taken up by the right tab', async () => {
+  picker.getPendingResultAsync.mockResolvedValueOnce(await picked({ 'shot.jpg': cameraPhoto() }));
+  expect(await takeInterruptedPick('video')).toEqual([]);
+  await show();
+  expect(await delivered()).toMatchObject([{ name: 'shot.jpg' }]);
+  expect(await takeInterruptedPick('photo')).toEqual([]);
+});
+
+test('a cover is picked, turned upright and cleaned', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(CANCELLED);
+  expect(await pickCover()).toBeNull();
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(
+    await picked({ 'cover.jpg': cameraPhoto({ orientation: 8 }) }),
+  );
+  const cover = Buffer.from(await pickCover());
+  expect(await quarterColours(cover)).toEqual(UPRIGHT);
+  expect(cover.includes(SECRET_PLACE)).toBe(false);
+});
