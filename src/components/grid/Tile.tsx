@@ -35,13 +35,18 @@ export function Tile({
 }: TileProps): ReactNode {
   return (
     <View style={styles.cell}>
-      <Tappable {...press} aria-label={label} testID="memory-tile" style={styles.tile}>
+      {isChosen && <View style={styles.ring} />}
+      <Tappable
+        {...press}
+        aria-label={label}
+        testID="memory-tile"
+        style={[styles.tile, isChosen && styles.chosen]}
+      >
         <MemoryThumbnail memoryId={memoryId} content={content} />
         <TileMarks {...facts} />
         {progress !== undefined && (
           <View style={[styles.progress, { width: `${Math.round(progress * 100)}%` }]} />
         )}
-        {isChosen && <View style={styles.ring} />}
       </Tappable>
       {children}
     </View>
@@ -52,12 +57,12 @@ const styles = StyleSheet.create({
   cell: { width: '100%', aspectRatio: 1, padding: TILE_GAP / 2 },
   tile: { flex: 1, overflow: 'hidden', borderRadius: radii.tile },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.onDark },
+  chosen: { transform: [{ scale: 0.91 }] },
   ring: {
     ...StyleSheet.absoluteFill,
-    borderRadius: radii.tile,
+    margin: TILE_GAP / 2,
+    borderRadius: radii.field,
     borderWidth: 3,
     borderColor: colors.graphite,
-    boxShadow: `inset 0 0 0 2px ${colors.white}`,
-    pointerEvents: 'none',
   },
 });

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FailureState, Spinner } from '@/components/kit';
 import type { ListState } from '@/services/shelf/shelfList';
@@ -40,10 +41,19 @@ export function TileGrid<Item extends { id: string }>({
   ...tiles
 }: TileGridProps<Item>): ReactNode {
   const numColumns = useColumns();
+  const isFocused = useIsFocused();
+  const grid = useRef<FlashListRef<Item>>(null);
+  const offset = useRef(0);
+  // A browser gives a screen behind another no size, and rows of no height would all fit in view.
+  if (Platform.OS === 'web' && !isFocused) return null;
+
   const unfinished = error ? <FailureState error={error} onRetry={onRetry} /> : <Spinner />;
   return (
     <FlashList
       {...tiles}
+      ref={grid}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      onLoad={() => grid.current?.scrollToOffset({ offset: offset.current, animated: false })}
       data={items}
       numColumns={numColumns}
       keyExtractor={({ id }) => id}

@@ -1,9 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components/kit';
 import { colors, radii, spacing, type StatusTone, statusTones, type TextTone } from '@/theme';
+
+import { Shade } from './Shade';
 
 export interface TileFacts {
   author: string;
@@ -50,8 +51,16 @@ export function TileMarks({ author, badge, countdown, isSurprise }: TileFacts): 
             fill={statusTones[badge.tone].fill}
           />
         )}
+        {countdown?.isProminent && (
+          <Pill
+            label={countdown.label}
+            icon={badge ? undefined : 'hourglass-outline'}
+            tone="warning"
+            fill={colors.warningWash}
+          />
+        )}
       </View>
-      <LinearGradient colors={[colors.clearScrim, colors.scrim]} style={styles.shade} />
+      <Shade height={spacing.xl} />
       <View style={styles.bottom}>
         <Text
           variant="micro"
@@ -62,13 +71,8 @@ export function TileMarks({ author, badge, countdown, isSurprise }: TileFacts): 
         >
           {author}
         </Text>
-        {countdown && (
-          <Pill
-            label={countdown.label}
-            icon="hourglass-outline"
-            tone={countdown.isProminent ? 'warning' : 'onDarkSecondary'}
-            fill={countdown.isProminent ? colors.warningWash : undefined}
-          />
+        {countdown?.isProminent === false && (
+          <Pill label={countdown.label} tone="onDarkSecondary" />
         )}
       </View>
     </View>
@@ -77,7 +81,14 @@ export function TileMarks({ author, badge, countdown, isSurprise }: TileFacts): 
 
 const styles = StyleSheet.create({
   marks: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  top: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 3, padding: 6 },
+  top: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: 2,
+    padding: 5,
+  },
   surprise: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.scrim },
   pill: {
     maxWidth: '100%',
@@ -89,15 +100,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   bare: { paddingHorizontal: 2 },
-  shade: { height: spacing.lg },
   bottom: {
-    minHeight: 25,
+    minHeight: 22,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
     paddingLeft: spacing.sm,
     paddingRight: 5,
-    paddingBottom: 5,
+    paddingBottom: 3,
     backgroundColor: colors.scrim,
   },
   author: { flex: 1 },

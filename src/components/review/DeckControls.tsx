@@ -33,33 +33,38 @@ export function DeckControls(props: DeckControlsProps): ReactNode {
   const { card, company } = state;
   const names = format.list(company.map(format.personName));
   const counts = { position: format.number(state.position), total: format.number(total) };
-  const aside = [lastStep && describeStep(lastStep), names && t('review.together', { names })];
+  const aside = names ? t('review.together', { names }) : lastStep && describeStep(lastStep);
 
   return (
     <>
       <View style={styles.row}>
+        <View aria-live="polite" style={styles.progress}>
+          {card && (
+            <Text variant="subtitle" style={styles.counter}>
+              {t('review.counter', counts)}
+            </Text>
+          )}
+          {aside ? (
+            <Text variant="micro" tone="secondary" numberOfLines={1}>
+              {aside}
+            </Text>
+          ) : null}
+        </View>
         <IconButton
           icon="arrow-undo-outline"
           label={t('common.undo')}
           isDisabled={!lastStep}
           onPress={props.onUndo}
         />
-        <View aria-live="polite" style={styles.half}>
-          {card && (
-            <Text variant="label" isCentered style={styles.counter}>
-              {t('review.counter', counts)}
-            </Text>
-          )}
-          <Text variant="micro" tone="secondary" isCentered numberOfLines={1}>
-            {aside.filter(Boolean).join(' · ') || ' '}
-          </Text>
-        </View>
-        <IconButton
-          icon="play-skip-forward-outline"
-          label={t('review.skip')}
-          isDisabled={!card || (state.upcoming.length === 0 && state.position === 1)}
-          onPress={props.onSkip}
-        />
+        {card && (
+          <Button
+            variant="soft"
+            isCompact
+            label={t('review.skip')}
+            isDisabled={!state.hasOthers}
+            onPress={props.onSkip}
+          />
+        )}
       </View>
       <View style={!isReady && styles.settling}>
         {!card && props.finale}
@@ -99,7 +104,7 @@ export function DeckControls(props: DeckControlsProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
-  half: { flex: 1 },
+  progress: { flex: 1, paddingLeft: spacing.sm },
   verdict: { flex: 1, paddingHorizontal: spacing.sm, gap: spacing.xs },
   counter: { fontVariant: ['tabular-nums'] },
   settling: { pointerEvents: 'none' },

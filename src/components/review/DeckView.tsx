@@ -111,7 +111,7 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
       }
     >
       <View style={styles.table}>
-        {!card && (isComplete ? finished : waiting)}
+        {!card && (isComplete && pendingCount === 0 ? finished : waiting)}
         {card &&
           [card.memory, ...upcoming.slice(0, 1)].map((memory, depth) => (
             <ReviewCard

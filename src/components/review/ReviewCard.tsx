@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/kit';
 import { MemoryStage } from '@/components/viewer/MemoryStage';
 import { openViewer } from '@/components/viewer/openViewer';
-import { FadeChip } from '@/components/viewer/StateChips';
+import { StateChip } from '@/components/viewer/StateChip';
 import { Trouble } from '@/components/viewer/Trouble';
 import type { OpenedMemory } from '@/services/memories';
 import type { Change, Verdict } from '@/services/review/moves';
@@ -55,13 +55,14 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
       mayLeaveOut={isReady && !change}
       onSwipe={props.onVerdict}
     >
-      <View style={styles.stage}>
+      <View style={[styles.stage, (kind === 'video' || kind === 'voice') && styles.night]}>
         {(isOnTop || isPhoto) && change?.kind !== 'deleted' && (
           <MemoryStage
             memoryId={id}
             content={details?.content ?? null}
             isActive={isActive && !change}
             label={t('memory.from.photo', { name: format.personName(author) })}
+            isOnLight
             onVisible={setIsPhotoVisible}
             onRetry={props.onRetry}
           />
@@ -76,7 +77,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
           />
         )}
         {change && (
-          <View role="alert" style={[StyleSheet.absoluteFill, styles.veil]}>
+          <View role="alert" style={StyleSheet.absoluteFill}>
             <Trouble
               icon="swap-horizontal-outline"
               title={describeConflict({ seen: memory, change })}
@@ -96,7 +97,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
       )}
       {isOnTop && !change && (
         <View style={styles.timeLeft}>
-          <FadeChip memory={memory} />
+          <StateChip memory={memory} />
         </View>
       )}
     </SwipeCard>
@@ -108,9 +109,9 @@ const styles = StyleSheet.create({
     flex: 1,
     overflow: 'hidden',
     borderRadius: radii.control,
-    backgroundColor: colors.night,
+    backgroundColor: colors.track,
   },
-  veil: { backgroundColor: colors.veil },
+  night: { backgroundColor: colors.night },
   enlarge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   timeLeft: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
 });

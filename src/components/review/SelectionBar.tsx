@@ -26,20 +26,22 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   const count = selected.length;
   // The decisions appear where "Select all" was, so a double tap must not reach them.
   const isReady = useReadiness(Math.sign(count));
-  const author = selected[0]?.author;
+  const author = selected[1]?.author;
   const isFromOne = author && selected.every((memory) => memory.author.id === author.id);
 
-  const selectAll = shown && shown.length > count && (
-    <Button
-      variant={count > 0 ? 'plain' : 'soft'}
-      isCompact={count > 0}
-      icon={count > 0 ? undefined : 'checkmark-done'}
-      label={t('review.select.all', { count: shown.length })}
-      onPress={() => onSelect(shown)}
-      style={styles.shrinks}
-    />
-  );
-  if (count === 0) return <View style={!isReady && styles.settling}>{selectAll}</View>;
+  const selectAll = shown &&
+    shown.length > count && {
+      icon: 'checkmark-done' as const,
+      label: t('review.select.all', { count: shown.length }),
+      onPress: () => onSelect(shown),
+    };
+  if (count === 0) {
+    return (
+      <View style={!isReady && styles.settling}>
+        {selectAll && <Button variant="soft" {...selectAll} />}
+      </View>
+    );
+  }
 
   return (
     <>
@@ -48,7 +50,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
         <Text variant="label" aria-live="polite" style={styles.count}>
           {t('review.select.count', { count })}
         </Text>
-        {selectAll}
+        {selectAll && <IconButton {...selectAll} />}
       </View>
       <View style={[styles.verdicts, !isReady && styles.settling]}>
         {tab !== 'left_out' && (
@@ -77,8 +79,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
-  count: { flexGrow: 1 },
-  shrinks: { flexShrink: 1 },
+  count: { flex: 1 },
   verdicts: { flexDirection: 'row', gap: spacing.sm + 2 },
   verdict: { flex: 1, paddingHorizontal: spacing.md },
   wide: { flex: 1.6 },

@@ -7,7 +7,7 @@ import { VideoPlayer } from '@/components/video/VideoPlayer';
 import { VoicePlayer } from '@/components/voice/VoicePlayer';
 import type { MemoryContent } from '@/domain/details';
 import { useT } from '@/state/locale';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 import { PhotoStage, type PhotoStageProps } from './PhotoStage';
 import { Trouble } from './Trouble';
@@ -24,7 +24,7 @@ interface MemoryStageProps extends PhotoStageProps {
 /** A browser would otherwise keep a sideways drag on a scrolling letter for itself. */
 const SCROLLS_ONLY_DOWN = Platform.select({ web: { touchAction: 'pan-y' } as ViewStyle });
 
-/** One memory, large. It fills its parent, which should be dark. */
+/** One memory, large. It fills its parent, which should be dark for a video or a voice note. */
 export function MemoryStage({ content, isActive, onRetry, ...photo }: MemoryStageProps): ReactNode {
   const t = useT();
   const { memoryId } = photo;
@@ -45,9 +45,7 @@ export function MemoryStage({ content, isActive, onRetry, ...photo }: MemoryStag
       return (
         <View style={[styles.column, styles.voice]}>
           <View style={styles.above}>
-            <View style={styles.medallion}>
-              <Icon name="mic" size={40} tone="onDark" />
-            </View>
+            <Icon name="mic-outline" size={40} tone="onDarkSecondary" />
           </View>
           <VoicePlayer memoryId={memoryId} content={content} isActive={isActive} tone="dark" />
         </View>
@@ -69,11 +67,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   voice: { padding: spacing.gutter },
   above: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  medallion: {
-    padding: spacing.xxl,
-    borderRadius: radii.pill,
-    backgroundColor: colors.controlOnDark,
-  },
   letter: { borderRadius: radii.control },
   page: { flexGrow: 1 },
 });

@@ -13,6 +13,7 @@ import { Trouble } from './Trouble';
 export interface PhotoStageProps {
   memoryId: string;
   label?: string;
+  isOnLight?: boolean;
   /** Whether the photo can be seen, if only as its thumbnail so far. */
   onVisible?(isVisible: boolean): void;
   /** Puts the pictures into something that fills the stage, such as a zoom. */
@@ -20,14 +21,21 @@ export interface PhotoStageProps {
 }
 
 /** The thumbnail first, since it is small or already here, and the preview over it. */
-export function PhotoStage({ memoryId, label, onVisible, frame }: PhotoStageProps): ReactNode {
+export function PhotoStage({
+  memoryId,
+  label,
+  isOnLight,
+  onVisible,
+  frame,
+}: PhotoStageProps): ReactNode {
   const t = useT();
   const [isPreviewAtHand] = useState(() => Boolean(getClient().media.peek(memoryId, 'preview')));
   const thumbnail = useMediaUri(isPreviewAtHand ? null : memoryId, 'thumbnail');
   const preview = useMediaUri(memoryId, 'preview');
   const [isDrawn, setIsDrawn] = useState(false);
   const [isUndrawable, setIsUndrawable] = useState(false);
-  const failure = isUndrawable ? 'unreadable' : preview.error ? failureCode(preview.error) : null;
+  const loadFailure = preview.error ? t(`failures.${failureCode(preview.error)}`) : null;
+  const failure = isUndrawable ? t('memory.damaged') : loadFailure;
   const isVisible = isDrawn && !failure;
 
   useEffect(() => onVisible?.(isVisible), [onVisible, isVisible]);
@@ -54,17 +62,11 @@ export function PhotoStage({ memoryId, label, onVisible, frame }: PhotoStageProp
     <View style={styles.stage}>
       {!isDrawn && !failure && (
         <View style={StyleSheet.absoluteFill}>
-          <Spinner isOnDark />
+          <Spinner isOnDark={!isOnLight} />
         </View>
       )}
       {frame ? frame(pictures) : pictures}
-      {failure && (
-        <Trouble
-          title={t('memory.cannotShow')}
-          message={t(`failures.${failure}`)}
-          onRetry={retry}
-        />
-      )}
+      {failure && <Trouble title={t('memory.cannotShow')} message={failure} onRetry={retry} />}
     </View>
   );
 }

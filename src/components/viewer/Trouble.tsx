@@ -12,7 +12,7 @@ interface TroubleProps {
   onRetry?(): void;
 }
 
-/** Covers a dark stage with why there is nothing to see. */
+/** Covers a stage with why there is nothing to see. Two scrims, so that no letter reads through. */
 export function Trouble({
   title,
   message,
@@ -22,6 +22,7 @@ export function Trouble({
   const t = useT();
   return (
     <View style={styles.cover}>
+      <View style={styles.veil} />
       <Icon name={icon} size={34} tone="onDarkSecondary" />
       <Text variant="subtitle" tone="onDark" isCentered>
         {title}
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     backgroundColor: colors.scrim,
   },
+  veil: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   retry: { marginTop: spacing.sm },
 });

@@ -15,7 +15,7 @@ import { DetailsSheet } from './DetailsSheet';
 import type { ViewerScope } from './openViewer';
 import { type Direction, Pager } from './Pager';
 import { OUT_OF_REACH } from './sideSwipe';
-import { FadeChip, ReviewChip } from './StateChips';
+import { StateChip } from './StateChip';
 import { useKeys } from './useKeys';
 import { useNeighbours } from './useNeighbours';
 import { ViewerBar } from './ViewerBar';
@@ -66,14 +66,7 @@ export function Viewer({ capsule, firstId, scope }: ViewerProps): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <View {...unlessBare} style={[styles.tools, { top }, hidden]}>
         <IconButton icon="chevron-back" variant="onDark" label={t('common.back')} onPress={close} />
-        <View style={styles.chips}>
-          {memory && isCollecting && (
-            <>
-              <ReviewChip memory={memory} />
-              <FadeChip memory={memory} />
-            </>
-          )}
-        </View>
+        <View style={styles.chip}>{memory && isCollecting && <StateChip memory={memory} />}</View>
         {memory && (
           <>
             <IconButton
@@ -136,7 +129,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chip: { flex: 1 },
   bar: { backgroundColor: colors.night },
   hidden: { opacity: 0 },
 });

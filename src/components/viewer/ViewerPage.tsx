@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Shade } from '@/components/grid/Shade';
 import { FailureNotice, Spinner, Text } from '@/components/kit';
 import type { MemoryShelf } from '@/services/shelf/memoryShelf';
 import { useFormat, useT } from '@/state/locale';
@@ -28,10 +28,8 @@ interface ViewerPageProps {
 function Caption({ text, isOverPhoto }: { text: string; isOverPhoto: boolean }): ReactNode {
   return (
     <View style={isOverPhoto && styles.overPhoto}>
-      {isOverPhoto && (
-        <LinearGradient colors={[colors.clearScrim, colors.scrim]} style={styles.shade} />
-      )}
-      <View style={styles.band}>
+      {isOverPhoto && <Shade height={2 * spacing.xxl} />}
+      <View style={[styles.band, !isOverPhoto && styles.below]}>
         <Text tone="onDark" numberOfLines={2} testID="viewer-caption" style={styles.caption}>
           {text}
         </Text>
@@ -100,8 +98,8 @@ const styles = StyleSheet.create({
   margins: { paddingHorizontal: spacing.md },
   failure: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
   overPhoto: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  shade: { height: spacing.xl },
-  band: { backgroundColor: colors.scrim, paddingVertical: spacing.sm },
+  band: { backgroundColor: colors.scrim, paddingBottom: spacing.sm },
+  below: { paddingTop: spacing.md },
   caption: {
     width: '100%',
     maxWidth: sizes.column,

@@ -57,5 +57,6 @@ export const memory: Catalogue['memory'] = {
   deleted: 'Erinnerung gelöscht',
   gone: 'Diese Erinnerung ist nicht hier',
   cannotShow: 'Diese Erinnerung lässt sich nicht anzeigen',
+  damaged: 'Das Bild ist beschädigt.',
   unreadable: 'Lässt sich nicht entschlüsseln',
 };

@@ -79,10 +79,7 @@ export const review: Catalogue['review'] = {
     clear: 'Auswahl aufheben',
     approve: '%{count} annehmen',
     leaveOut: '%{count} weglassen',
-    approveFrom: {
-      one: 'Diese eine von %{name} annehmen',
-      other: 'Diese %{count} von %{name} annehmen',
-    },
+    approveFrom: 'Diese %{count} von %{name} annehmen',
   },
   twins: {
     title: 'Gleiche Fotos',

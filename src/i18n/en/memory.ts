@@ -52,5 +52,6 @@ export const memory = {
   deleted: 'Memory deleted',
   gone: 'This memory is not here',
   cannotShow: "This memory can't be shown",
+  damaged: 'The picture is damaged.',
   unreadable: "Can't be decrypted",
 };

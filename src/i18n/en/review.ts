@@ -75,10 +75,7 @@ export const review = {
     clear: 'Clear the selection',
     approve: 'Approve %{count}',
     leaveOut: 'Leave out %{count}',
-    approveFrom: {
-      one: 'Approve this one from %{name}',
-      other: 'Approve these %{count} from %{name}',
-    },
+    approveFrom: 'Approve these %{count} from %{name}',
   },
   twins: {
     title: 'Identical photos',

@@ -55,5 +55,6 @@ export const memory: Catalogue['memory'] = {
   deleted: 'Recuerdo eliminado',
   gone: 'Este recuerdo no está aquí',
   cannotShow: 'No se puede mostrar este recuerdo',
+  damaged: 'La imagen está dañada.',
   unreadable: 'No se puede descifrar',
 };

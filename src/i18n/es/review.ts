@@ -78,10 +78,7 @@ export const review: Catalogue['review'] = {
     clear: 'Quitar la selección',
     approve: 'Aprobar %{count}',
     leaveOut: 'Descartar %{count}',
-    approveFrom: {
-      one: 'Aprobar este de %{name}',
-      other: 'Aprobar estos %{count} de %{name}',
-    },
+    approveFrom: 'Aprobar estos %{count} de %{name}',
   },
   twins: {
     title: 'Fotos idénticas',

@@ -57,5 +57,6 @@ export const memory: Catalogue['memory'] = {
   deleted: 'Souvenir supprimé',
   gone: "Ce souvenir n'est pas ici",
   cannotShow: "Impossible d'afficher ce souvenir",
+  damaged: "L'image est endommagée.",
   unreadable: 'Indéchiffrable',
 };

@@ -78,10 +78,7 @@ export const review: Catalogue['review'] = {
     clear: 'Annuler la sélection',
     approve: 'Approuver (%{count})',
     leaveOut: 'Écarter (%{count})',
-    approveFrom: {
-      one: 'Approuver celui de %{name}',
-      other: 'Approuver les %{count} de %{name}',
-    },
+    approveFrom: 'Approuver les %{count} de %{name}',
   },
   twins: {
     title: 'Photos identiques',

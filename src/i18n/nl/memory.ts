@@ -57,5 +57,6 @@ export const memory: Catalogue['memory'] = {
   deleted: 'Herinnering verwijderd',
   gone: 'Deze herinnering is hier niet',
   cannotShow: 'Deze herinnering kan niet worden getoond',
+  damaged: 'De afbeelding is beschadigd.',
   unreadable: 'Kan niet worden ontsleuteld',
 };

@@ -77,10 +77,7 @@ export const review: Catalogue['review'] = {
     clear: 'Selectie wissen',
     approve: '%{count} goedkeuren',
     leaveOut: '%{count} weglaten',
-    approveFrom: {
-      one: 'Deze van %{name} goedkeuren',
-      other: 'Deze %{count} van %{name} goedkeuren',
-    },
+    approveFrom: 'Deze %{count} van %{name} goedkeuren',
   },
   twins: {
     title: "Identieke foto's",

@@ -54,5 +54,6 @@ export const memory: Catalogue['memory'] = {
   deleted: 'Anı silindi',
   gone: 'Bu anı burada değil',
   cannotShow: 'Bu anı gösterilemiyor',
+  damaged: 'Görüntü bozuk.',
   unreadable: 'Şifresi çözülemiyor',
 };

@@ -77,10 +77,7 @@ export const review: Catalogue['review'] = {
     clear: 'Seçimi temizle',
     approve: 'Onayla (%{count})',
     leaveOut: 'Dışarıda bırak (%{count})',
-    approveFrom: {
-      one: '%{name}: bu anıyı onayla',
-      other: '%{name}: bu %{count} anıyı onayla',
-    },
+    approveFrom: '%{name}: bu %{count} anıyı onayla',
   },
   twins: {
     title: 'Aynı fotoğraflar',

@@ -23,6 +23,8 @@ export interface Card {
 export interface DeckState {
   card: Card | null;
   upcoming: OpenedMemory[];
+  /** Whether anything else is pending, even if it was skipped. */
+  hasOthers: boolean;
   /** Counts from 1, among all that have been pending in this sitting. */
   position: number;
   total: number;
@@ -30,7 +32,14 @@ export interface DeckState {
   company: Person[];
 }
 
-const EMPTY: DeckState = { card: null, upcoming: [], position: 0, total: 0, company: [] };
+const EMPTY: DeckState = {
+  card: null,
+  upcoming: [],
+  hasOthers: false,
+  position: 0,
+  total: 0,
+  company: [],
+};
 
 /** One memory at a time. Nothing but this owner's own doing ever swaps the card on screen. */
 export class ReviewDeck {
@@ -137,7 +146,9 @@ export class ReviewDeck {
     for (const metId of this.met) if (!this.shelf.find(metId)) this.met.delete(metId);
     const total = this.met.size;
     const toCome = pending.filter((memory) => memory.id !== id && !this.skipped.has(memory.id));
-    this.state = { card, upcoming, position: Math.max(1, total - toCome.length), total, company };
+    const position = Math.max(1, total - toCome.length);
+    const hasOthers = pending.some((memory) => memory.id !== id);
+    this.state = { card, upcoming, hasOthers, position, total, company };
     this.ahead.want(card ? [card.memory, ...upcoming] : []);
     for (const listener of this.listeners) listener();
   };

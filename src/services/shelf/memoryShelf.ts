@@ -31,6 +31,8 @@ export class MemoryShelf extends EventEmitter<ShelfEvents> {
   refreshError: unknown = null;
   private readonly records = new ShelfRecords();
   private readonly stale = new Set<string>();
+  /** How many events are due for this device's own decisions, whose answers say it all. */
+  private readonly echoes = new Map<string, number>();
   private isRefreshing = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private holders = 0;
@@ -103,7 +105,11 @@ export class MemoryShelf extends EventEmitter<ShelfEvents> {
   }
 
   intend(intents: Intent[]): void {
-    for (const intent of intents) this.records.intend(intent);
+    for (const intent of intents) {
+      const { memoryId: id, review } = intent;
+      if (this.find(id)?.review !== review) this.echoes.set(id, (this.echoes.get(id) ?? 0) + 1);
+      this.records.intend(intent);
+    }
     this.announce();
   }
 
@@ -112,22 +118,33 @@ export class MemoryShelf extends EventEmitter<ShelfEvents> {
     for (const result of results) this.records.learn(result);
     for (const intent of intents) this.records.withdraw(intent);
     const accepted = new Set(results.flatMap(({ memoryId, refusal }) => (refusal ? [] : memoryId)));
+    const unsure = intents.map(({ memoryId }) => memoryId).filter((id) => !accepted.has(id));
+    for (const id of unsure) this.echoes.delete(id);
     this.announce();
-    this.refresh(intents.map(({ memoryId }) => memoryId).filter((id) => !accepted.has(id)));
+    this.refresh(unsure);
   }
 
   private readonly onEvent = (event: LiveEvent): void => {
     if (event.type === 'ready') void this.catchUp();
     else if (event.type === 'memories' && event.capsuleId === this.capsuleId) {
-      this.refresh(event.memoryIds);
+      this.refresh(event.memoryIds.filter((id) => !this.takeEcho(id)));
     }
   };
+
+  /** If someone else's event is taken for the echo, the echo will be taken for theirs. */
+  private takeEcho(id: string): boolean {
+    const due = this.echoes.get(id) ?? 0;
+    if (due > 1) this.echoes.set(id, due - 1);
+    else this.echoes.delete(id);
+    return due > 0;
+  }
 
   private readonly onDelivered = (sent: { memoryId: string; capsuleId: string }): void => {
     if (sent.capsuleId === this.capsuleId) this.refresh([sent.memoryId]);
   };
 
   private async catchUp(): Promise<void> {
+    this.echoes.clear();
     const ticket = this.records.takeTicket();
     await Promise.all(Object.values(this.lists).map((list) => list.reload()));
     this.refresh(this.records.readBefore(ticket));
@@ -197,6 +214,7 @@ export class MemoryShelf extends EventEmitter<ShelfEvents> {
     clearTimeout(this.retryTimer);
     this.records.clear();
     this.stale.clear();
+    this.echoes.clear();
     this.emit('cleared');
   }
 

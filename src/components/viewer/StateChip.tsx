@@ -6,18 +6,15 @@ import type { OpenedMemory } from '@/services/memories';
 import { useNow } from '@/state/hooks';
 import { useFormat, useT } from '@/state/locale';
 
-export function ReviewChip({ memory }: { memory: OpenedMemory }): ReactNode {
-  const t = useT();
-  const state = badgeOf(memory);
-  return <Chip {...BADGES[state]} label={t(`memory.state.${state}`)} />;
-}
-
-/** The time left, while that matters: until someone decides. */
-export function FadeChip({ memory }: { memory: OpenedMemory }): ReactNode {
+/** The time left while a memory is pending, and what became of it afterwards. */
+export function StateChip({ memory }: { memory: OpenedMemory }): ReactNode {
   const t = useT();
   const format = useFormat();
   const ms = msUntilFade(memory, useNow());
-  if (memory.review !== 'pending' || ms === null) return null;
+  const state = badgeOf(memory);
+  if (state !== 'pending' || ms === null) {
+    return <Chip {...BADGES[state]} label={t(`memory.state.${state}`)} />;
+  }
   const label = t('memory.fades', { when: format.timeUntil(ms) });
   return <Chip tone="warning" icon="hourglass-outline" label={label} />;
 }

@@ -1,0 +1,236 @@
+import type { Page } from '@playwright/test';
+
+import {
+  photoOf,
+  sampleLetter,
+  samplePhoto,
+  seededBytes,
+} from '../../tools/support/sampleMemories';
+import type { World } from '../support/world';
+import { button, heading, toast } from './support/capsuleScreens';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { dragMouse, LEFTWARDS, RIGHTWARDS, touch } from './support/gestures';
+
+async function couple(world: World) {
+  const [ada, bo, ayse] = await Promise.all(
+    ['Ada', 'Bo', 'Ayşe'].map((name) => world.person(name)),
+  );
+  const id = await ada.createCapsule();
+  await ada.bringIn(id, bo, 'owner');
+  await ada.bringIn(id, ayse);
+  const addPhoto = async (caption: string, author = ayse, seed = caption) =>
+    author.add(id, await samplePhoto(seed), { caption });
+  /** How the server has them, oldest first. */
+  const reviews = async () => (await bo.memories(id)).map(({ review }) => review).reverse();
+  return { ada, bo, ayse, id, addPhoto, reviews, path: `/capsule/${id}/review` };
+}
+
+const card = (page: Page) => page.getByTestId('review-card');
+const tiles = (page: Page) => page.getByTestId('memory-tile');
+
+/** Keys and swipes count once the card is drawn and its buttons take taps. */
+async function untilReady(page: Page, caption: string) {
+  await expect(card(page)).toContainText(caption);
+  await button(page, 'Approve').click({ trial: true });
+}
+
+test('acceptance 7: a surprise is not listed for the other owner', async ({ world, visit }) => {
+  const { ada, bo, id, addPhoto, path } = await couple(world);
+  await ada.add(id, await samplePhoto('gift'), { caption: 'For you', isSurprise: true });
+  await addPhoto('The cake');
+
+  const page = await visit(bo, path);
+  await expect(card(page)).toContainText('The cake');
+  await expect(page.getByText('1 of 1')).toBeVisible();
+  await button(page, 'Many at once').click();
+  await expect(tiles(page)).toHaveCount(1);
+  await page.getByRole('tab', { name: 'Approved 0' }).click();
+  await expect(heading(page, 'Nothing is approved yet')).toBeVisible();
+
+  await page.goto(`/capsule/${id}`);
+  await expect(tiles(page)).toHaveCount(1);
+  const own = await visit(ada, `/capsule/${id}`);
+  await expect(button(own, /For you, Surprise, Approved/)).toBeVisible();
+  await expect(own.getByTestId('surprise-mark')).toHaveCount(1);
+});
+
+test('acceptance 9: Seal waits for the last memory, even a broken one', async ({
+  world,
+  visit,
+}) => {
+  const { ada, bo, ayse, id, addPhoto, path } = await couple(world);
+  await bo.decide(id, [await addPhoto('The cake')], 'approved');
+  await ayse.add(id, photoOf(seededBytes('not a picture', 3000)));
+
+  const page = await visit(ada, path);
+  const other = await visit(bo, `/capsule/${id}`);
+  const seal = page.getByRole('button', { name: 'Seal capsule' });
+  await expect(seal).toBeDisabled();
+  await expect(seal).toContainText('1 memory to review');
+  await expect(card(page)).toContainText("This memory can't be shown");
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(button(page, 'Approve')).toBeDisabled();
+  await expect(tiles(other)).toHaveCount(2);
+
+  await button(page, 'Leave out').click();
+  await button(page, 'Seal capsule').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    '1 memory is kept. 1 is left out. No upload is under way.',
+  );
+  await button(page, 'Seal').click();
+  await expect(page).toHaveURL(`/capsule/${id}`);
+  expect((await ada.client.capsules.get(id)).state).toBe('sealed');
+  await expect(tiles(other)).toHaveCount(0);
+});
+
+test('decides by button, key and swipe, never twice, and takes it all back', async ({
+  world,
+  visit,
+}) => {
+  const { ada, addPhoto, reviews, path } = await couple(world);
+  for (const caption of ['One', 'Two', 'Three', 'Four', 'Five']) await addPhoto(caption);
+  const page = await visit(ada, path);
+  await untilReady(page, 'One');
+  await expectAccessible(page);
+
+  // Both taps come from inside the page, so that a busy machine cannot part them.
+  await button(page, 'Approve').evaluate(async (approve: HTMLElement) => {
+    approve.click();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    approve.click();
+  });
+  await untilReady(page, 'Two');
+  await expect(page.getByText('2 of 5')).toBeVisible();
+
+  await page.keyboard.down('ArrowLeft');
+  await untilReady(page, 'Three');
+  await page.keyboard.down('ArrowLeft');
+  await page.keyboard.up('ArrowLeft');
+
+  await touch(page, RIGHTWARDS);
+  await untilReady(page, 'Four');
+  await dragMouse(page, [LEFTWARDS[0], [290, 330]]);
+  await dragMouse(page, LEFTWARDS);
+  await untilReady(page, 'Five');
+  await expect.poll(reviews).toEqual(['approved', 'left_out', 'approved', 'left_out', 'pending']);
+
+  for (const caption of ['Four', 'Three', 'Two', 'One']) {
+    await button(page, 'Undo').click();
+    await expect(card(page)).toContainText(caption);
+  }
+  await expect.poll(reviews).toEqual(Array(5).fill('pending'));
+
+  await test.step('a decision that does not arrive rolls back', async () => {
+    await page.route('**/reviews', (route) =>
+      route.fulfill({ status: 503, json: { code: 'unavailable', message: '' } }),
+    );
+    await button(page, 'Approve').click();
+    await expect(toast(page, 'cannot reach its storage')).toBeVisible();
+    await untilReady(page, 'One');
+    await expect(page.getByText('1 of 5')).toBeVisible();
+  });
+
+  await test.step('offline it fails at once', async () => {
+    await page.context().setOffline(true);
+    await button(page, 'Approve').click();
+    await expect(toast(page, "You're offline")).toBeVisible();
+    await expect(card(page)).toContainText('One');
+    expect(await reviews()).toEqual(Array(5).fill('pending'));
+  });
+});
+
+test('explains a letter edited during review and a two-owner conflict', async ({
+  world,
+  visit,
+}) => {
+  const { ada, bo, ayse, id, addPhoto, reviews, path } = await couple(world);
+  const letterId = await ayse.add(id, sampleLetter('Dear both'));
+  await addPhoto('The cake');
+  const page = await visit(ada, path);
+  await untilReady(page, 'Dear both');
+
+  const [seen] = await ayse.client.memories.lookUp(id, [letterId]);
+  const { content } = sampleLetter('Second thoughts');
+  await ayse.client.memories.edit(seen, { ...seen.details, content });
+  await expect(card(page)).toContainText('Ayşe has just edited this memory.');
+  await expect(button(page, 'Approve')).toBeHidden();
+  await button(page, 'Show the new version').click();
+  await untilReady(page, 'Second thoughts');
+  await touch(page, RIGHTWARDS);
+  await untilReady(page, 'The cake');
+
+  // Ada's choice is held on its way, so that Bo's gets there first.
+  const other = await visit(bo, path);
+  await untilReady(other, 'The cake');
+  const held = new Promise<() => Promise<void>>((resolve) => {
+    void page.route('**/reviews', (route) => resolve(() => route.continue()));
+  });
+  await expect.poll(reviews).toEqual(['approved', 'pending']);
+  await button(page, 'Leave out').click();
+  const letThrough = await held;
+  await button(other, 'Approve').click();
+  await expect.poll(reviews).toEqual(['approved', 'approved']);
+  await letThrough();
+  await expect(
+    toast(page, 'Bo already approved this memory. Your choice was not applied.'),
+  ).toBeVisible();
+  expect(await reviews()).toEqual(['approved', 'approved']);
+
+  await addPhoto('The dance');
+  await untilReady(page, 'The dance');
+  await untilReady(other, 'The dance');
+  await button(other, 'Leave out').click();
+  await expect(card(page)).toContainText('Bo already left this memory out.');
+  await button(page, 'Next memory').click();
+  await expect(heading(page, 'Nothing left to review')).toBeVisible();
+
+  await test.step('a demoted owner is shown nothing more', async () => {
+    await button(other, 'Many at once').click();
+    await other.getByRole('tab', { name: 'Approved' }).click();
+    await expect(tiles(other)).toHaveCount(2);
+    const { membershipId } = await bo.client.capsules.get(id);
+    const change = { params: { id: membershipId }, body: { role: 'contributor' as const } };
+    await ada.client.api.call('changeRole', change);
+    await expect(heading(other, 'Only owners can do this.')).toBeVisible();
+    await expect(tiles(other)).toHaveCount(0);
+  });
+});
+
+test('approves many with one undo, and keeps one of identical photos', async ({ world, visit }) => {
+  const { ada, bo, ayse, id, addPhoto, reviews, path } = await couple(world);
+  await addPhoto('One');
+  await addPhoto('Two');
+  const editedId = await addPhoto('Three');
+  await addPhoto('The same as one', bo, 'One');
+  const page = await visit(ada, `${path}?view=grid`);
+  await expect(tiles(page)).toHaveCount(4);
+
+  await button(page, /Filter by person/).click();
+  await page.getByRole('radio', { name: 'Ayşe' }).click();
+  await button(page, 'Select all 3').click();
+  await expectAccessible(page);
+  const [seen] = await ayse.client.memories.lookUp(id, [editedId]);
+  await ayse.client.memories.edit(seen, { ...seen.details, caption: 'Three, reworded' });
+  await addPhoto('Late');
+  await expect(tiles(page)).toHaveCount(4);
+
+  await button(page, 'Approve these 3 from Ayşe').click();
+  await expect(heading(page, '1 memory was not changed')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Ayşe has just edited this memory.');
+  await button(page, 'Done').click();
+  expect(await reviews()).toEqual(['approved', 'approved', 'pending', 'pending', 'pending']);
+  await button(page, 'Undo the last decision').click();
+  await expect.poll(reviews).toEqual(Array(5).fill('pending'));
+
+  await button(page, /Filter by person/).click();
+  await page.getByRole('radio', { name: 'Everyone' }).click();
+  await button(page, /Identical photos/).click();
+  await page.getByRole('radio', { name: 'Photo from Bo' }).click();
+  await button(page, 'Keep one').click();
+  await expect.poll(reviews).toEqual(['left_out', 'pending', 'pending', 'approved', 'pending']);
+
+  await page.getByRole('tab', { name: 'Left out 1' }).click();
+  await page.getByRole('checkbox', { name: 'Photo from Ayşe, One' }).click();
+  await button(page, 'Approve 1').click();
+  await expect(page.getByRole('tab', { name: 'Approved 2' })).toBeVisible();
+});
