@@ -18,7 +18,7 @@ const TASKS = {
   'try-media': withWebBuild(typescript('tools/try-media/main.ts')),
   bench: withWebBuild(typescript('bench/main.ts')),
   e2e: withWebBuild((args) => run('playwright', ['test', ...args])),
-  faults: (args) => run('vitest', ['run', '--project', 'faults', ...args]),
+  faults: (args) => run('vitest', ['run', '--project', 'faults', '--maxWorkers=2', ...args]),
   hermes: typescript('tests/hermes/main.ts'),
   native: typescript('tools/check-native/main.ts'),
   test: async () => {

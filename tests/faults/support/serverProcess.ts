@@ -1,7 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { renameSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -9,12 +9,13 @@ import type { InjectOptions } from 'fastify';
 
 import type { TestServer } from '../../support/server';
 
+const ENTRY = resolve('dist/test-server.mjs');
 let bundledEntry: string | undefined;
 
 /** Bundled once, because a hundred restarts through a TypeScript loader take minutes. */
 function entryPath() {
   if (bundledEntry) return bundledEntry;
-  const outfile = resolve('dist/test-servers', `${randomUUID()}.mjs`);
+  const outfile = `${ENTRY}.${randomUUID()}`;
   const entryPoints = ['tests/faults/support/entry.ts'];
   buildSync({
     entryPoints,
@@ -24,8 +25,9 @@ function entryPath() {
     platform: 'node',
     format: 'esm',
   });
-  process.on('exit', () => rmSync(outfile));
-  return (bundledEntry = outfile);
+  // Test files run side by side, and none may start a bundle that another is still writing.
+  renameSync(outfile, ENTRY);
+  return (bundledEntry = ENTRY);
 }
 
 /** A server that can be killed and started again. `api` fits the helpers of the API tests. */
