@@ -53,6 +53,7 @@ export interface AppParts {
 async function serveApi(api: FastifyInstance, parts: AppParts, context: Context): Promise<void> {
   api.decorateRequest('session', null);
   api.addHook('onRequest', async (request) => {
+    await api.jobs.openingsUnderWay();
     request.session = await findSession(context.db, request);
   });
   await api.register(rateLimit, {

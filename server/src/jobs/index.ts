@@ -12,6 +12,7 @@ import {
   removeQueuedObjects,
 } from './housekeeping';
 import { fadeAndOpen } from './openings';
+import { createPunctualOpenings } from './punctualOpenings';
 import { remindOwners } from './reminders';
 
 type Job = (context: Context, stopping: AbortSignal) => Promise<void>;
@@ -31,12 +32,15 @@ export interface Jobs {
   start(): void;
   /** Runs every job once, and fails if one does. */
   runAll(): Promise<void>;
+  /** What a request should wait for first, if capsules are opening at this moment. */
+  openingsUnderWay(): Promise<unknown> | undefined;
   stop(): Promise<void>;
 }
 
 export function createJobs(context: Context, log: FastifyBaseLogger): Jobs {
   const stopper = new AbortController();
   const { signal } = stopper;
+  const punctual = createPunctualOpenings(context);
   let loops: Promise<void>[] = [];
 
   async function repeat(job: Job, everyMs: number): Promise<void> {
@@ -54,8 +58,11 @@ export function createJobs(context: Context, log: FastifyBaseLogger): Jobs {
 
   return {
     start() {
-      loops = SCHEDULE.map(([job, everyMs]) => repeat(job, everyMs));
+      loops = SCHEDULE.map(([job, everyMs]) =>
+        repeat(job === fadeAndOpen ? punctual.openOnTime : job, everyMs),
+      );
     },
+    openingsUnderWay: punctual.underWay,
     async runAll() {
       for (const [job] of SCHEDULE) await job(context, signal);
     },

@@ -5,6 +5,7 @@ import type { MemoryDraft, MemoryFilter } from '@/domain/api/memories';
 import { LIMITS } from '@/domain/limits';
 import type { MemoryKind, ReviewState, Role } from '@/domain/model';
 import { DAY, toInstant } from '@/domain/time';
+import { allPages } from '@/services/api/apiClient';
 
 import { inBatches } from '../../src/queries';
 import type { TestServer } from '../../../tests/support/server';
@@ -162,7 +163,7 @@ export async function activityOf(reader: User, capsuleId: string) {
 }
 
 export async function noticesOf(reader: User, type: string) {
-  const { items } = await reader.call('listNotices', { query: { limit: LIMITS.pageSize } });
+  const items = await allPages((query) => reader.call('listNotices', { query }));
   return items.filter((notice) => notice.type === type);
 }
 
