@@ -16,6 +16,9 @@ jest.mock('expo-router', () => ({
   Redirect: () => null,
 }));
 
+// The kit's index brings in the date picker, which these screens never show.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 let world;
 let invitation;
 let pin;
