@@ -14,7 +14,8 @@ import { startPhoneWorld } from './support/phoneWorld';
 
 jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }));
 
-// The other tabs' players and recorders, which need a phone even to be imported.
+// The date picker and the other tabs' players, which need a phone even to be imported.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/components/capture/Recordings', () => ({}));
 jest.mock('@/components/capture/MemoryPreview', () => ({}));
 
