@@ -8,6 +8,8 @@ import { LetterPage } from '@/components/letter/LetterPage';
 import type { ContentOf } from '@/domain/details';
 import { Drafts } from '@/services/drafts/drafts';
 import { ClientProvider } from '@/state/ClientProvider';
+import { serverApi } from '@/state/serverApi';
+import { store } from '@/state/store';
 
 import { Commands } from '../../node_modules/react-native-enriched-html/lib/module/spec/EnrichedTextInputNativeComponent';
 import { startPhoneWorld } from './support/phoneWorld';
@@ -42,7 +44,11 @@ let world: Awaited<ReturnType<typeof startPhoneWorld>>;
 beforeAll(async () => {
   world = await startPhoneWorld();
 });
-afterAll(() => world.close());
+afterAll(async () => {
+  await world.close();
+  // The cache's minute-long timers would keep Jest from exiting.
+  store.dispatch(serverApi.util.resetApiState());
+});
 
 const editor = () => screen.findByLabelText('Your letter');
 const report = async (event: string, nativeEvent: object) =>
