@@ -4,8 +4,8 @@ import { resolve } from 'node:path';
 
 import { projectRoot, run } from './lib/shell.mjs';
 
-const { npm_command: command, npm_config_local_prefix: workedOn = '' } = process.env;
-const isPacking = command === 'pack' || command === 'publish';
-const isInstalledElsewhere = resolve(workedOn) !== resolve(projectRoot);
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isInstalledElsewhere =
+  resolve(process.env.npm_config_local_prefix ?? projectRoot) !== resolve(projectRoot);
 
 if (isPacking || isInstalledElsewhere) await run('node', ['scripts/run.mjs', 'build-command']);

@@ -1,4 +1,3 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the package has no types
 /// <reference path="./fs-native-extensions.d.ts" />
 import { open } from 'node:fs/promises';
 
