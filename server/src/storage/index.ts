@@ -8,6 +8,7 @@ import { type Database, openDatabase } from './database';
 import { diskShelf, openDiskObjects } from './diskObjects';
 import { createMemoryObjects } from './memoryObjects';
 import type { ObjectStore } from './objectStore';
+import { openS3Objects } from './s3Objects';
 import { loadSecrets, type Secrets } from './secrets';
 
 export interface Storage {
@@ -20,9 +21,8 @@ export interface Storage {
 export const databasePath = (dataDir: string): string => join(dataDir, 'database');
 export const objectsPath = (dataDir: string): string => join(dataDir, 'objects');
 
-/** The SDK takes a while to load, and most servers never need it. */
 export async function openS3IfSet({ s3 }: Settings): Promise<ObjectStore | null> {
-  return s3 && (await import('./s3Objects')).openS3Objects(s3);
+  return s3 && openS3Objects(s3);
 }
 
 /** A new database would take every object for an orphan and clear it away. */
