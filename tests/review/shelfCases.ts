@@ -109,6 +109,9 @@ export function shelfCases({
       ada.device.setOnline(false);
       await all.start();
       expect(all.state).toMatchObject({ isLoaded: false, error: { code: 'offline' } });
+      const failed = all.state;
+      await all.loadMore();
+      expect(all.state).toBe(failed);
 
       ada.device.setOnline(true);
       await until(() => expect(idsIn(all)).toEqual(ids));

@@ -54,7 +54,6 @@ export function MemoryGrid({ capsule, header }: MemoryGridProps): ReactNode {
   const isOpen = capsule.state === 'open';
   const now = isOpen ? null : clock;
   const audience = isOpen ? 'open' : capsule.role === 'owner' ? 'owner' : 'contributor';
-  const loadMore = (): void => void shelf.lists.all.loadMore();
 
   const renderItem = useCallback(
     ({ item }: { item: GridEntry }) => (
@@ -68,11 +67,10 @@ export function MemoryGrid({ capsule, header }: MemoryGridProps): ReactNode {
       <TileGrid
         items={entries}
         list={list}
+        source={shelf.lists.all}
         header={header}
         renderItem={renderItem}
         getItemType={({ details }) => details?.content.kind}
-        onEndReached={loadMore}
-        onRetry={loadMore}
         clearance={FLOATING_CLEARANCE + Math.max(bottom, spacing.lg)}
         empty={
           <EmptyState

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FailureState, Spinner } from '@/components/kit';
-import type { ListState } from '@/services/shelf/shelfList';
+import type { ListState, ShelfList } from '@/services/shelf/shelfList';
 import { sizes, spacing } from '@/theme';
 
 import { TILE_GAP } from './Tile';
@@ -12,13 +12,10 @@ import { TILE_GAP } from './Tile';
 const NARROWEST_TILE = 108;
 const EDGE = spacing.gutter - TILE_GAP / 2;
 
-interface TileGridProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'renderItem' | 'getItemType' | 'onEndReached'
-> {
+interface TileGridProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
   items: Item[];
   list: ListState;
-  onRetry(): void;
+  source: ShelfList;
   header?: ReactNode;
   empty: ReactElement;
   /** Room to leave free under the last row. */
@@ -34,7 +31,7 @@ function useColumns(): number {
 export function TileGrid<Item extends { id: string }>({
   items,
   list: { isComplete, error },
-  onRetry,
+  source,
   header,
   empty,
   clearance,
@@ -47,7 +44,11 @@ export function TileGrid<Item extends { id: string }>({
   // A browser gives a screen behind another no size, and rows of no height would all fit in view.
   if (Platform.OS === 'web' && !isFocused) return null;
 
-  const unfinished = error ? <FailureState error={error} onRetry={onRetry} /> : <Spinner />;
+  const unfinished = error ? (
+    <FailureState error={error} onRetry={() => void source.retry()} />
+  ) : (
+    <Spinner />
+  );
   return (
     <FlashList
       {...tiles}
@@ -57,6 +58,7 @@ export function TileGrid<Item extends { id: string }>({
       data={items}
       numColumns={numColumns}
       keyExtractor={({ id }) => id}
+      onEndReached={() => void source.loadMore()}
       onEndReachedThreshold={2}
       // It would hold the first row in place, and so push new memories out of sight above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { OpenedMemory } from '@/services/memories';
 import type { QueuedMemory } from '@/services/queue/queuedMemory';
@@ -18,6 +18,8 @@ export function isQueued(entry: GridEntry): entry is QueuedMemory {
  */
 export function useGridEntries(shelf: MemoryShelf, list: ListState): GridEntry[] {
   const queued = useQueuedMemories(shelf.capsuleId);
+  // Fifty new tiles are drawn in slices, not in one long task.
+  const drawn = useDeferredValue(queued);
   const [delivered, setDelivered] = useState<QueuedMemory[]>([]);
 
   useEffect(() => {
@@ -32,11 +34,9 @@ export function useGridEntries(shelf: MemoryShelf, list: ListState): GridEntry[]
   }, [shelf, queued]);
 
   return useMemo(() => {
-    const unsent = [
-      ...new Map([...delivered, ...queued].map((entry) => [entry.id, entry])).values(),
-    ]
+    const unsent = [...new Map([...delivered, ...drawn].map((entry) => [entry.id, entry])).values()]
       .filter(({ id }) => !(list.isLoaded && shelf.knows(id)))
       .sort((a, b) => b.queuedAt - a.queuedAt);
     return unsent.length > 0 ? [...unsent, ...list.memories] : list.memories;
-  }, [shelf, list, queued, delivered]);
+  }, [shelf, list, drawn, delivered]);
 }

@@ -96,7 +96,6 @@ export function BulkGrid(props: BulkGridProps): ReactNode {
     value,
     label: `${t(`review.tabs.${value}`)}\n${format.number(countOf(capsule, lists, value))}`,
   }));
-  const loadMore = (): void => void desk.shelf.lists[tab].loadMore();
   const hasTwins = tab === 'pending' && lists.twins.length > 0;
 
   return (
@@ -126,10 +125,9 @@ export function BulkGrid(props: BulkGridProps): ReactNode {
         key={`${tab}/${authorId}/${kind}`}
         items={memories}
         list={list}
+        source={desk.shelf.lists[tab]}
         renderItem={renderItem}
         getItemType={(memory) => memory.kind}
-        onEndReached={loadMore}
-        onRetry={loadMore}
         clearance={spacing.sm}
         empty={<NothingShown tab={tab} filter={filter} onShow={show} />}
         header={

@@ -80,8 +80,8 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
     z: undo,
   });
 
-  const loadMore = (): void => void desk.shelf.lists.pending.loadMore();
-  const waiting = error ? <FailureState error={error} onRetry={loadMore} /> : <Spinner />;
+  const retry = (): void => void desk.shelf.lists.pending.retry();
+  const waiting = error ? <FailureState error={error} onRetry={retry} /> : <Spinner />;
   const finished = (
     <EmptyState
       icon="checkmark-done-outline"

@@ -62,10 +62,15 @@ export class ShelfList {
 
   /** Reads the first page, unless that is done. None of the loads reject: see `state.error`. */
   start(): Promise<void> {
-    return this.reach ? Promise.resolve() : this.loadMore();
+    return this.reach ? Promise.resolve() : this.retry();
   }
 
+  /** Does nothing after a failure, since a list view asks again each time its state changes. */
   loadMore(): Promise<void> {
+    return this.error ? Promise.resolve() : this.retry();
+  }
+
+  retry(): Promise<void> {
     if (this.reach?.cursor === null) return Promise.resolve();
     return this.loading ?? this.load(() => this.pageAfter(this.reach));
   }
