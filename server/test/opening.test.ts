@@ -104,7 +104,7 @@ describe('the opening day', () => {
     expect(await create(toInstant(server.clock.now() - DAY))).toBe('past_day');
     expect(await create('0000-01-01T00:00:00Z')).toBe('past_day');
     expect(await create(toInstant(server.clock.now() + HOUR))).toBe('too_soon');
-    expect(await create('9999-12-31T23:59:59Z')).toBe('invalid_request');
+    expect(await create('9999-12-31T23:59:59Z')).toBe('too_far');
     expect(await create('2040-02-30T00:00:00Z')).toBe('invalid_request');
     expect((await owner.call('listCapsules', { query: {} })).items).toEqual([]);
   });

@@ -37,6 +37,8 @@ export const LIMITS = {
   decisionsPerRequest: 5000,
 
   minimumLeadMs: HOUR,
+  /** Further ahead than this is a slip, not a plan. */
+  maximumLeadMs: 200 * 365.25 * DAY,
   fadeAfterMs: 30 * DAY,
   fadeRemindersMs: [7 * DAY, DAY],
   invitationLifetimeMs: 14 * DAY,

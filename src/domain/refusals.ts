@@ -25,6 +25,7 @@ export const REFUSALS = {
   capsule_full: [413, 'The capsule has no room left.'],
   past_day: [400, "Can't choose a past day"],
   too_soon: [400, 'Choose a time more than an hour from now.'],
+  too_far: [400, 'Choose a day within the next 200 years.'],
   review_pending: [409, 'Some memories are still waiting for review.'],
 
   memory_deleted: [410, 'This memory was deleted.'],

@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import type { capsuleRoutes } from '@/domain/api/capsules';
 import { Refusal, refuseIf } from '@/domain/refusals';
 import { whyNotMoveOpening, whyNotOpenAt, whyNotOwner, whyNotSeal } from '@/domain/rules/capsule';
-import { DAY } from '@/domain/time';
 
 import { holdAccount } from '../accounts/sessions';
 import { listActivity } from '../capsules/activityView';
@@ -16,14 +15,6 @@ import { changeCapsule, readStanding } from '../capsules/locking';
 import { moveOpening } from '../capsules/opening';
 import type { Handlers } from '../http/endpoints';
 import { found } from '../queries';
-
-/** Further ahead than this is a slip, not a plan. */
-const FURTHEST_OPENING_MS = 200 * 365 * DAY;
-
-function checkOpening(opensAt: Date, now: Date): void {
-  refuseIf(whyNotOpenAt(+opensAt, +now));
-  if (+opensAt - +now > FURTHEST_OPENING_MS) throw new Refusal('invalid_request');
-}
 
 function newTimeLock(): { time_lock_public_key: string; time_lock_private_key: string } {
   const { publicKey, privateKey } = generateKeyPairSync('x25519', {
@@ -62,7 +53,7 @@ export const capsuleHandlers: Handlers<typeof capsuleRoutes> = {
 
       const now = new Date(context.clock.now());
       const opensAt = new Date(body.opensAt);
-      checkOpening(opensAt, now);
+      refuseIf(whyNotOpenAt(+opensAt, +now));
       const capsule = await db
         .insertInto('capsules')
         .values({
@@ -111,7 +102,7 @@ export const capsuleHandlers: Handlers<typeof capsuleRoutes> = {
       const opensAt = new Date(body.opensAt ?? change.capsule.opens_at);
       if (+opensAt !== +change.capsule.opens_at) {
         refuseIf(whyNotMoveOpening(standing));
-        checkOpening(opensAt, change.now);
+        refuseIf(whyNotOpenAt(+opensAt, +change.now));
         await moveOpening(change, opensAt, userId);
       }
       if (body.encTitle) await change.updateCapsule({ enc_title: body.encTitle });

@@ -19,7 +19,8 @@ export function whyNotCollecting({ state }: Pick<Standing, 'state'>): Objection 
 
 export function whyNotOpenAt(opensAt: number, now: number): Objection {
   if (opensAt <= now) return 'past_day';
-  return opensAt <= now + LIMITS.minimumLeadMs ? 'too_soon' : null;
+  if (opensAt <= now + LIMITS.minimumLeadMs) return 'too_soon';
+  return opensAt > now + LIMITS.maximumLeadMs ? 'too_far' : null;
 }
 
 export function whyNotMoveOpening(standing: Standing): Objection {

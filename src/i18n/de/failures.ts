@@ -34,6 +34,7 @@ export const failures: Catalogue['failures'] = {
   capsule_full: 'In der Kapsel ist kein Platz mehr.',
   past_day: 'Ein vergangener Tag ist nicht wählbar',
   too_soon: 'Wähle eine Zeit, die mehr als eine Stunde entfernt ist.',
+  too_far: 'Wähle einen Tag in den nächsten 200 Jahren.',
   review_pending: 'Einige Erinnerungen warten noch auf Prüfung.',
   memory_deleted: 'Diese Erinnerung wurde gelöscht.',
   memory_edited: 'Diese Erinnerung wurde inzwischen bearbeitet.',

@@ -33,6 +33,7 @@ export const failures: Catalogue['failures'] = {
   capsule_full: 'No queda sitio en la cápsula.',
   past_day: 'No se puede elegir un día pasado',
   too_soon: 'Elige un momento dentro de más de una hora.',
+  too_far: 'Elige un día dentro de los próximos 200 años.',
   review_pending: 'Aún hay recuerdos pendientes de revisión.',
   memory_deleted: 'Este recuerdo se ha eliminado.',
   memory_edited: 'Este recuerdo se ha editado mientras tanto.',

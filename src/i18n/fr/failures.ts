@@ -34,6 +34,7 @@ export const failures: Catalogue['failures'] = {
   capsule_full: 'Il n’y a plus de place dans la capsule.',
   past_day: 'Impossible de choisir un jour passé',
   too_soon: 'Choisis un moment dans plus d’une heure.',
+  too_far: 'Choisis un jour dans les 200 prochaines années.',
   review_pending: 'Des souvenirs attendent encore d’être examinés.',
   memory_deleted: 'Ce souvenir a été supprimé.',
   memory_edited: 'Ce souvenir a été modifié entre-temps.',

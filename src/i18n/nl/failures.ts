@@ -34,6 +34,7 @@ export const failures: Catalogue['failures'] = {
   capsule_full: 'De capsule is vol.',
   past_day: 'Je kunt geen dag in het verleden kiezen',
   too_soon: 'Kies een tijdstip over meer dan een uur.',
+  too_far: 'Kies een dag in de komende 200 jaar.',
   review_pending: 'Sommige herinneringen wachten nog op beoordeling.',
   memory_deleted: 'Deze herinnering is verwijderd.',
   memory_edited: 'Deze herinnering is intussen bewerkt.',

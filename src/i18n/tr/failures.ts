@@ -33,6 +33,7 @@ export const failures: Catalogue['failures'] = {
   capsule_full: 'Kapsülde yer kalmadı.',
   past_day: 'Geçmiş bir gün seçilemez',
   too_soon: 'Şu andan en az bir saat sonrasını seç.',
+  too_far: 'Önümüzdeki 200 yıl içinde bir gün seç.',
   review_pending: 'Bazı anılar hâlâ incelenmeyi bekliyor.',
   memory_deleted: 'Bu anı silindi.',
   memory_edited: 'Bu anı bu arada düzenlendi.',
