@@ -19,6 +19,8 @@ function placeOf({ type, capsuleId }: Topic): Href {
   return type === 'fading_soon' ? `/capsule/${capsuleId}/review` : `/capsule/${capsuleId}`;
 }
 
+const subjectOf = ({ type, capsuleId }: Topic): string => `${type}.${capsuleId}`;
+
 const visit = (topic: Topic): void => router.navigate(placeOf(topic));
 
 function describe({ type, actor, dueAt, at, memoryCount }: Notice, title?: string | null): string {
@@ -51,7 +53,7 @@ async function toast(client: Client, notice: Notice, isStillWanted: () => boolea
   const message = describe(notice, capsule?.title);
   const action = { label: currentLanguage().t('notices.open'), onPress: () => visit(notice) };
   if (notice.type === 'opened') showToast(message, { icon: 'gift', action });
-  else queueToast(`${notice.type}.${notice.capsuleId}`, message, { icon: 'notifications', action });
+  else queueToast(subjectOf(notice), message, { icon: 'notifications', action });
 }
 
 async function registerDevice(client: Client, gateway: PushGateway): Promise<void> {
@@ -65,22 +67,28 @@ export function useNotices(): void {
 
   useEffect(() => {
     const gateway: PushGateway = new InboxGateway(client);
-    const unseen: Notice[] = [];
+    // Sixty requests to join one capsule make one toast, the latest.
+    const unseen = new Map<string, Notice>();
     let isListening = true;
     let showing = Promise.resolve();
 
-    function showUnseen(): void {
-      if (AppState.currentState === 'background') return;
-      for (const notice of unseen.splice(0)) {
-        showing = showing.then(() => toast(client, notice, () => isListening));
+    async function toastUnseen(): Promise<void> {
+      for (const [subject, notice] of unseen) {
+        if (AppState.currentState === 'background') return;
+        unseen.delete(subject);
+        await toast(client, notice, () => isListening);
       }
+    }
+
+    function showUnseen(): void {
+      showing = showing.then(toastUnseen);
     }
 
     // Neither failure loses a notice: the inbox needs no token, and the toast follows regardless.
     registerDevice(client, gateway).catch(() => undefined);
     const stopMessages = gateway.onMessage((notice) => {
       if (AppState.currentState === 'background') notifySystem(notice).catch(() => undefined);
-      unseen.push(notice);
+      unseen.set(subjectOf(notice), notice);
       showUnseen();
     });
     const appState = AppState.addEventListener('change', showUnseen);
