@@ -5,6 +5,9 @@ import type { PickedFile } from '@/services/pickedFile';
 /** How many photos to ask for at once to keep this device busy without filling its memory. */
 export const PHOTO_LOOKAHEAD: number;
 
+/** Loads what preparing needs, while the person is still choosing. */
+export function expectPhotos(): void;
+
 /** Both reject with a `PhotoFault` when the file is to blame. */
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto>;
 export function preparePickedCover(file: PickedFile): Promise<Bytes>;

@@ -26,6 +26,9 @@ function inTurn<Result>({ source }: PickedFile, work: () => Promise<Result>): Pr
   });
 }
 
+/** All of it is in the app already. */
+export function expectPhotos(): void {}
+
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto> {
   return inTurn(file, () => preparePhoto(file.source, { renderer, sha256: cipher.sha256 }));
 }

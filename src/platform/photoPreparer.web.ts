@@ -35,6 +35,13 @@ function blobOf({ blob }: PickedFile): Blob {
   return blob;
 }
 
+export function expectPhotos(): void {
+  for (let count = 0; count < WORKERS; count++) {
+    // A worker that cannot load says so again when a photo needs it.
+    inPhotoWorker((worker) => worker.wake()).catch(() => undefined);
+  }
+}
+
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto> {
   return inPhotoWorker(async (worker) => worker.photo(blobOf(file), convertHeic));
 }

@@ -4,8 +4,10 @@ import { runBatch } from '@/services/photo/batch';
 import type { PickedFile } from '@/services/pickedFile';
 import type { PreparedMemory } from '@/services/preparedMemory';
 
-function startBatch(names: string[], deliver = async (_name: string) => {}) {
-  const files = names.map((name) => ({ name, discard: vi.fn() }) as unknown as PickedFile);
+function startBatch(names: string[], deliver = async (_name: string) => {}, size = 1000) {
+  const files = names.map(
+    (name) => ({ name, source: { size }, discard: vi.fn() }) as unknown as PickedFile,
+  );
   const preparing = new Map<string, (error?: Error) => void>();
   const settled: string[] = [];
   const stopper = new AbortController();
@@ -34,6 +36,15 @@ test('photos arrive in the order picked, with only a few in memory at once', asy
   for (const name of ['a', 'e', 'd']) await batch.finish(name);
   await batch.done;
   expect(delivered).toEqual(['a', 'b', 'c', 'd', 'e']);
+});
+
+test('very large files are taken one at a time', async () => {
+  const batch = startBatch(['a', 'b'], undefined, 100_000_000);
+  await vi.waitUntil(() => batch.preparing.size > 0, { timeout: 60_000 });
+  expect([...batch.preparing.keys()]).toEqual(['a']);
+  for (const name of ['a', 'b']) await batch.finish(name);
+  await batch.done;
+  expect(batch.settled).toEqual(['a', 'b']);
 });
 
 test('a bad file or a failed save costs only that photo', async () => {

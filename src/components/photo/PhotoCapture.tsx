@@ -9,6 +9,7 @@ import {
   takeInterruptedPick,
   watchIncomingFiles,
 } from '@/platform/mediaPicker';
+import { expectPhotos } from '@/platform/photoPreparer';
 import { Webcam } from '@/platform/Webcam';
 import type { PickRequest, PickResult } from '@/services/pickedFile';
 import { useT } from '@/state/locale';
@@ -55,6 +56,7 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
   function pick(from: Origin): void {
     setTrouble(null);
     setOpenPicker(from);
+    expectPhotos();
     if (from === 'camera' && Webcam) return;
     pickMedia({ kind: 'photo', from, limit: props.room }).then(finish, () => fail(from));
   }

@@ -21,6 +21,6 @@ function cover(file: Blob, convertHeic: HeicConverter): Promise<Bytes> {
   return prepareCover(sourceFromBlob(file), createRenderer(convertHeic));
 }
 
-const api = { photo, cover };
+const api = { photo, cover, wake: (): void => {} };
 export type PhotoWorker = typeof api;
 expose(api);

@@ -1,10 +1,10 @@
 import { type Remote, wrap } from 'comlink';
 import pLimit from 'p-limit';
 
-import { SECOND } from '@/domain/time';
+import { MINUTE } from '@/domain/time';
 
 /** A worker keeps its decoders' memory, so one that nobody needs is ended. */
-const IDLE_MS = 15 * SECOND;
+const IDLE_MS = MINUTE;
 
 export type RunInWorker<Api> = <Result>(
   job: (api: Remote<Api>) => Promise<Result>,

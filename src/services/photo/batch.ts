@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 
+import { MIB } from '@/domain/limits';
+
 import type { PickedFile } from '../pickedFile';
 import type { PreparedMemory } from '../preparedMemory';
+
+/** A batch of very large files looks less far ahead. Each is held a few times over. */
+const BYTES_AHEAD = 160 * MIB;
 
 export interface BatchSteps {
   /** How many photos may be in memory at once, from being read to being saved. */
@@ -33,7 +38,9 @@ export async function runBatch(files: PickedFile[], steps: BatchSteps): Promise<
     if (!signal.aborted) await steps.deliver(outcome.value, file);
   }
 
-  await pLimit(steps.lookahead).map(files, async (file) => {
+  const largest = Math.max(...files.map(({ source }) => source.size));
+  const lookahead = Math.max(1, Math.min(steps.lookahead, Math.floor(BYTES_AHEAD / largest)));
+  await pLimit(lookahead).map(files, async (file) => {
     const failure = signal.aborted
       ? null
       : await bringIn(file).then(
