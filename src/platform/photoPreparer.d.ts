@@ -6,7 +6,7 @@ import type { PickedFile } from '@/services/pickedFile';
 export const PHOTO_LOOKAHEAD: number;
 
 /** Loads what preparing needs, while the person is still choosing. */
-export function expectPhotos(): void;
+export function expectPhotos(count: number): void;
 
 /** Both reject with a `PhotoFault` when the file is to blame. */
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto>;

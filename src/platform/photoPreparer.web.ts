@@ -8,7 +8,7 @@ import type { PickedFile } from '@/services/pickedFile';
 
 import type { HeicWorker } from './photo/heic.worker';
 import type { PhotoWorker } from './photo/photo.worker';
-import { createWorkerPool } from './photo/workerPool.web';
+import { createWorkerPool, WORKER_NOT_LOADED } from './photo/workerPool.web';
 
 const WORKERS = Math.min(navigator.hardwareConcurrency, 4);
 /** Each holds a whole picture several times over. */
@@ -35,17 +35,22 @@ function blobOf({ blob }: PickedFile): Blob {
   return blob;
 }
 
-export function expectPhotos(): void {
-  for (let count = 0; count < WORKERS; count++) {
+function explain(cause: unknown): never {
+  const isUnloaded = cause instanceof Error && cause.message === WORKER_NOT_LOADED;
+  throw isUnloaded ? new PhotoFault('not_loaded', { cause }) : cause;
+}
+
+export function expectPhotos(count: number): void {
+  for (let started = 0; started < Math.min(count, WORKERS); started++) {
     // A worker that cannot load says so again when a photo needs it.
     inPhotoWorker((worker) => worker.wake()).catch(() => undefined);
   }
 }
 
 export function preparePickedPhoto(file: PickedFile): Promise<PreparedPhoto> {
-  return inPhotoWorker(async (worker) => worker.photo(blobOf(file), convertHeic));
+  return inPhotoWorker(async (worker) => worker.photo(blobOf(file), convertHeic)).catch(explain);
 }
 
 export function preparePickedCover(file: PickedFile): Promise<Bytes> {
-  return inPhotoWorker(async (worker) => worker.cover(blobOf(file), convertHeic));
+  return inPhotoWorker(async (worker) => worker.cover(blobOf(file), convertHeic)).catch(explain);
 }

@@ -174,9 +174,26 @@ test('photos can be dropped, pasted and taken with the camera', async ({
   expect(shot).toBeGreaterThanOrEqual(640);
 });
 
-test('a denied camera explains itself', async ({ world, visit }) => {
+/** A sound HEIC container around pixels that no decoder reads. */
+async function hollowHeic() {
+  const container = (await quarters().avif().toBuffer()).toString('latin1');
+  return Buffer.from(container.replaceAll('avif', 'heic').replaceAll('av01', 'hvc1'), 'latin1');
+}
+
+test('a denied camera and a HEIC decoder that cannot load explain themselves', async ({
+  world,
+  visit,
+}) => {
   const ada = await world.person('Ada');
   const page = await visit(ada, `/add?capsuleId=${await ada.createCapsule()}`, { permissions: [] });
   await page.getByTestId('take-photo').click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
+
+  await page.context().route('**/heic-*.js', (route) => route.abort());
+  await choosePhotos(page, { 'phone.heic': hollowHeic() });
+  await expect(page.getByText('phone.heic: The app needs a connection')).toBeVisible();
+
+  await page.context().unrouteAll();
+  await choosePhotos(page, { 'phone.heic': hollowHeic() });
+  await expect(page.getByText('phone.heic: The file is damaged')).toBeVisible();
 });

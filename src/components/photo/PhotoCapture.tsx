@@ -37,6 +37,8 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
   const [trouble, setTrouble] = useState<Trouble | null>(null);
   const [isDragging, setIsDragging] = useState(false);
 
+  // While there is still a connection to load it with.
+  useEffect(() => expectPhotos(1), []);
   useEffect(() => watchIncomingFiles({ onFiles: add, onDragChange: setIsDragging }), [add]);
   useEffect(() => {
     takeInterruptedPick('photo').then(add, () => setTrouble('pickerFailed'));
@@ -56,7 +58,7 @@ export function PhotoCapture(props: PhotoIntakeProps): ReactNode {
   function pick(from: Origin): void {
     setTrouble(null);
     setOpenPicker(from);
-    expectPhotos();
+    expectPhotos(from === 'camera' ? 1 : props.room);
     if (from === 'camera' && Webcam) return;
     pickMedia({ kind: 'photo', from, limit: props.room }).then(finish, () => fail(from));
   }

@@ -38,6 +38,8 @@ export const photo: Catalogue['photo'] = {
     damaged: 'Die Datei ist beschädigt und lässt sich nicht anzeigen.',
     unsupported:
       'Dieses Gerät kann dieses Bildformat nicht lesen. Speichere das Bild zuerst als JPEG.',
+    not_loaded:
+      'Um dieses Foto zu öffnen, braucht die App eine Verbindung. Geh online und wähle es erneut aus.',
     cannot_read: 'Die Datei ließ sich nicht lesen. Vielleicht wurde sie verschoben oder gelöscht.',
   },
 };

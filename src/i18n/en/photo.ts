@@ -34,6 +34,7 @@ export const photo = {
     cut_off: 'The file is cut off. Download or copy it again.',
     damaged: 'The file is damaged and can’t be shown.',
     unsupported: 'This device can’t read this kind of picture. Save it as a JPEG first.',
+    not_loaded: 'The app needs a connection to open this photo. Reconnect, then choose it again.',
     cannot_read: 'The file could not be read. It may have been moved or deleted.',
   },
 };

@@ -37,6 +37,7 @@ export const photo: Catalogue['photo'] = {
     cut_off: 'El archivo está incompleto. Descárgalo o cópialo de nuevo.',
     damaged: 'El archivo está dañado y no se puede mostrar.',
     unsupported: 'Este dispositivo no puede leer este tipo de imagen. Guárdala primero como JPEG.',
+    not_loaded: 'La app necesita conexión para abrir esta foto. Conéctate y vuelve a elegirla.',
     cannot_read: 'No se pudo leer el archivo. Puede que se haya movido o eliminado.',
   },
 };

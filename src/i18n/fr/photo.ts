@@ -36,6 +36,8 @@ export const photo: Catalogue['photo'] = {
     cut_off: 'Le fichier est incomplet. Télécharge-le ou copie-le à nouveau.',
     damaged: 'Le fichier est endommagé et ne peut pas être affiché.',
     unsupported: 'Cet appareil ne peut pas lire ce type d’image. Enregistre-la d’abord en JPEG.',
+    not_loaded:
+      'L’app a besoin d’une connexion pour ouvrir cette photo. Reconnecte-toi, puis choisis-la à nouveau.',
     cannot_read: 'Impossible de lire le fichier. Il a peut-être été déplacé ou supprimé.',
   },
 };

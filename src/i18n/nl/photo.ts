@@ -36,6 +36,8 @@ export const photo: Catalogue['photo'] = {
     cut_off: 'Het bestand is onvolledig. Download of kopieer het opnieuw.',
     damaged: 'Het bestand is beschadigd en kan niet worden getoond.',
     unsupported: 'Dit apparaat kan dit soort afbeelding niet lezen. Sla hem eerst op als JPEG.',
+    not_loaded:
+      'De app heeft verbinding nodig om deze foto te openen. Maak verbinding en kies hem opnieuw.',
     cannot_read: 'Het bestand kon niet worden gelezen. Misschien is het verplaatst of verwijderd.',
   },
 };

@@ -35,6 +35,7 @@ export const photo: Catalogue['photo'] = {
     cut_off: 'Dosya yarım kalmış. Yeniden indir veya kopyala.',
     damaged: 'Dosya bozuk olduğu için gösterilemiyor.',
     unsupported: 'Bu cihaz bu resim türünü okuyamıyor. Önce JPEG olarak kaydet.',
+    not_loaded: 'Uygulamanın bu fotoğrafı açması için bağlantı gerekiyor. Bağlan ve yeniden seç.',
     cannot_read: 'Dosya okunamadı. Taşınmış veya silinmiş olabilir.',
   },
 };

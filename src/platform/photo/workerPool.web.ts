@@ -6,6 +6,8 @@ import { MINUTE } from '@/domain/time';
 /** A worker keeps its decoders' memory, so one that nobody needs is ended. */
 const IDLE_MS = MINUTE;
 
+export const WORKER_NOT_LOADED = 'The worker could not be loaded';
+
 export type RunInWorker<Api> = <Result>(
   job: (api: Remote<Api>) => Promise<Result>,
 ) => Promise<Result>;
@@ -44,9 +46,9 @@ export function createWorkerPool<Api>(size: number, start: () => Worker): RunInW
     const member = take();
     return new Promise((resolve, reject) => {
       // A worker that could not load would never answer.
-      member.worker.onerror = (event) => {
+      member.worker.onerror = () => {
         member.worker.terminate();
-        reject(new Error('The worker stopped', { cause: event }));
+        reject(new Error(WORKER_NOT_LOADED));
       };
       job(member.api)
         .finally(() => rest(member))

@@ -10,6 +10,7 @@ const REASONS = [
   'damaged',
   'unsupported',
   'cannot_read',
+  'not_loaded',
 ] as const;
 
 export type PhotoFaultReason = (typeof REASONS)[number];
