@@ -8,6 +8,7 @@ import { memory } from './memory';
 import { notices } from './notices';
 import { people } from './people';
 import { photo } from './photo';
+import { prompts } from './prompts';
 import { queue } from './queue';
 import { review } from './review';
 import { video } from './video';
@@ -24,6 +25,7 @@ export const tr = {
   notices,
   people,
   photo,
+  prompts,
   queue,
   review,
   video,

@@ -1,0 +1,38 @@
+// Bundles the app for both phones, generates both native projects, and checks what is in them.
+import assert from 'node:assert/strict';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+import { EDITS } from '../../plugins/withoutRemoteImages';
+import { checkAndroid } from './android';
+import { exportBundles, prebuild } from './expo';
+import { checkIos } from './ios';
+
+const scratch = mkdtempSync(join(tmpdir(), 'capsule-native-'));
+after(() => rmSync(scratch, { recursive: true }));
+
+describe('the generated projects', () => {
+  const project = join(scratch, 'project');
+  before(() => prebuild(project));
+
+  describe('Android', () => checkAndroid(project));
+  describe('iOS', () => checkIos(project));
+
+  it('have a letter editor that fetches no pasted image', () => {
+    assert.match(readFileSync('app.config.ts', 'utf8'), /'\.\/plugins\/withoutRemoteImages'/);
+    for (const { file, after: edit } of Object.values(EDITS)) {
+      const source = readFileSync(join('node_modules/react-native-enriched-html', file), 'utf8');
+      assert.ok(source.includes(edit), file);
+    }
+  });
+});
+
+it('the app bundles for iOS and Android, with the native adapters', async () => {
+  for (const path of await exportBundles(join(scratch, 'bundles'))) {
+    const bundle = readFileSync(path);
+    assert.ok(bundle.includes('capsule-store'), `${path} lacks the phone's file store`);
+    assert.ok(!bundle.includes('IDBDatabase'), `${path} holds the browser's file store`);
+  }
+});
