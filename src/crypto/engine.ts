@@ -11,8 +11,11 @@ export interface Argon2Cost {
  * same bytes as `nobleEngine`, and leaves its arguments as they were.
  */
 export interface CipherEngine {
-  /** XChaCha20-Poly1305 with no associated data; the tag follows the ciphertext. */
-  encrypt(key: Bytes, nonce: Bytes, plaintext: Bytes): Promise<Bytes>;
+  /**
+   * XChaCha20-Poly1305 with no associated data: the ciphertext and then the tag. They come in
+   * pieces, since joining them here would copy every byte once more.
+   */
+  encrypt(key: Bytes, nonce: Bytes, plaintext: Bytes): Promise<Bytes[]>;
   /** Rejects when the tag is wrong. */
   decrypt(key: Bytes, nonce: Bytes, ciphertext: Bytes): Promise<Bytes>;
   sha256(data: Bytes): Promise<Bytes>;

@@ -6,7 +6,7 @@ import type { CipherEngine } from './engine';
 
 /** The reference engine, in plain JavaScript. */
 export const nobleEngine: CipherEngine = {
-  encrypt: async (key, nonce, plaintext) => xchacha20poly1305(key, nonce).encrypt(plaintext),
+  encrypt: async (key, nonce, plaintext) => [xchacha20poly1305(key, nonce).encrypt(plaintext)],
   decrypt: async (key, nonce, ciphertext) => xchacha20poly1305(key, nonce).decrypt(ciphertext),
   sha256: async (data) => sha256(data),
   argon2id: async (password, salt, { memoryKib, passes, lanes }) =>

@@ -47,11 +47,9 @@ export function opensslEngine(openssl: OpenSsl, argon2id: CipherEngine['argon2id
 
     async encrypt(key, nonce, plaintext) {
       const cipher = openssl.createCipheriv(...aeadArguments(key, nonce));
-      const output = new Uint8Array(plaintext.length + TAG_BYTES);
-      output.set(cipher.update(plaintext));
+      const ciphertext = cipher.update(plaintext);
       cipher.final();
-      output.set(cipher.getAuthTag(), plaintext.length);
-      return output;
+      return [ciphertext, cipher.getAuthTag()].map(plainBytes);
     },
 
     async decrypt(key, nonce, ciphertext) {

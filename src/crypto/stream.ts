@@ -48,7 +48,7 @@ export async function* encryptStream(
     const length = Math.min(CHUNK_BYTES, plaintext.size - offset);
     const chunk = await plaintext.read(offset, length);
     if (chunk.length !== length) throw new Error('The file changed while it was being read');
-    yield await engine.encrypt(key, chunkNonce(index, index === chunks - 1), chunk);
+    yield* await engine.encrypt(key, chunkNonce(index, index === chunks - 1), chunk);
   }
 }
 

@@ -69,7 +69,8 @@ describe.each([
         nonce,
         key,
       );
-      expect(await engine.encrypt(shifted(key), shifted(nonce), shifted(plain))).toEqual(theirs);
+      const pieces = await engine.encrypt(shifted(key), shifted(nonce), shifted(plain));
+      expect(new Uint8Array(Buffer.concat(pieces))).toEqual(theirs);
       expect(await engine.decrypt(key, nonce, shifted(theirs))).toEqual(plain);
       await expect(engine.decrypt(key, nonce, theirs.with(0, theirs[0] ^ 1))).rejects.toThrow();
     });

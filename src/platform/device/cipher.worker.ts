@@ -1,13 +1,18 @@
 import { expose, transfer } from 'comlink';
 
-import type { Bytes, CipherEngine } from '@/crypto/engine';
+import type { CipherEngine } from '@/crypto/engine';
 import { nobleEngine } from '@/crypto/nobleEngine';
 
-const handOver = (bytes: Bytes): Bytes => transfer(bytes, [bytes.buffer]);
-
 const engine: Omit<CipherEngine, 'sha256'> = {
-  encrypt: (...input) => nobleEngine.encrypt(...input).then(handOver),
-  decrypt: (...input) => nobleEngine.decrypt(...input).then(handOver),
+  async encrypt(...input) {
+    const pieces = await nobleEngine.encrypt(...input);
+    return transfer(
+      pieces,
+      pieces.map(({ buffer }) => buffer),
+    );
+  },
+  decrypt: (...input) =>
+    nobleEngine.decrypt(...input).then((bytes) => transfer(bytes, [bytes.buffer])),
   argon2id: nobleEngine.argon2id,
 };
 
