@@ -1,0 +1,50 @@
+import { readAll } from '@/crypto/byteReader';
+import { nobleEngine } from '@/crypto/nobleEngine';
+import { sourceFromBytes } from '@/services/byteSource';
+import { photoFaultReason } from '@/services/photo/fault';
+import { preparePhoto } from '@/services/photo/preparePhoto';
+import { ClipProblem } from '@/services/video/clipProblem';
+import { loadClipTools } from '@/services/video/loadClipTools';
+import { firstRange } from '@/services/video/trimRange';
+import { encodeWav } from '@/services/voice/wav';
+
+async function inTurn(items, work) {
+  const results = [];
+  for (const item of items) results.push(await work(item));
+  return results;
+}
+
+export function photos({ files, rendered }) {
+  // Pixels are the phone's business: here only the containers are read and cleaned.
+  const renderer = {
+    convert: async () => rendered,
+    shrink: async (_, cuts) => cuts.map(() => rendered),
+  };
+  return inTurn(files, (file) =>
+    preparePhoto(sourceFromBytes(file), { renderer, sha256: nobleEngine.sha256 }).catch(
+      (error) => photoFaultReason(error) ?? Promise.reject(error),
+    ),
+  );
+}
+
+async function* piecesOf(source) {
+  for (let at = 0; at < source.size; at += 50_000) yield await source.read(at, 50_000);
+}
+
+async function trimAndClean(file) {
+  const { needsTrimming, openClip, prepareClip, readTimeline } = await loadClipTools();
+  const clip = await openClip(sourceFromBytes(file));
+  const range = needsTrimming(clip) ? firstRange(await readTimeline(clip)) : clip;
+  const { content, takenDay, parts } = await prepareClip(clip, range, async () => []);
+  return { content, takenDay, bytes: await readAll(piecesOf(parts.full)) };
+}
+
+export function clips({ files }) {
+  return inTurn(files, (file) =>
+    trimAndClean(file).catch((error) =>
+      error instanceof ClipProblem ? error.fault : Promise.reject(error),
+    ),
+  );
+}
+
+export const voice = () => encodeWav(Float32Array.of(0, 0.5, -1, 2), 16_000);
