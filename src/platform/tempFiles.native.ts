@@ -6,6 +6,7 @@ import type { Bytes } from '@/crypto/engine';
 import { newId } from '@/crypto/ids';
 import { HOUR } from '@/domain/time';
 
+import { appendToFile } from './device/writing.native';
 import type { TempFile } from './tempFiles';
 
 const OWN_FOLDER = 'plaintext';
@@ -28,7 +29,7 @@ export async function tempFileFromStream(
   };
   try {
     file.create({ intermediates: true });
-    for await (const piece of pieces) file.write(piece, { append: true });
+    for await (const piece of pieces) appendToFile(file, piece);
   } catch (error) {
     release();
     throw error;
@@ -38,8 +39,7 @@ export async function tempFileFromStream(
 
 /** Android may end the app while the camera is open, and the shot then waits here for it. */
 function isAwaitedShot(entry: File | Directory): boolean {
-  const modifiedAt = entry.info().modificationTime ?? 0;
-  return Platform.OS === 'android' && Date.now() - modifiedAt < HOUR;
+  return Platform.OS === 'android' && Date.now() - (entry.info().modificationTime ?? 0) < HOUR;
 }
 
 export function sweepTempFiles(): void {

@@ -1,13 +1,23 @@
+import { readFileSync } from 'node:fs';
+
 import NetInfo from '@react-native-community/netinfo';
 import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 
+import { cipher } from '@/platform/device/cipher.native';
 import { connectivity } from '@/platform/device/connectivity.native';
 import { files, storedFile } from '@/platform/device/files.native';
+import { upload } from '@/platform/device/upload.native';
 import { saveFile } from '@/platform/exportFile';
 import { sweepTempFiles, tempFileFromStream } from '@/platform/tempFiles';
 
+import {
+  FileSystemFileHandle,
+  FileSystemUploadTask,
+} from '../../node_modules/expo-file-system/mocks/FileSystem';
 import { photoOf, seededBytes } from '../../tools/support/sampleMemories';
+import { FROZEN_CONTENT, openVectors, STREAM_FILES } from '../frozen/openVectors';
 import { startPhoneWorld } from './support/phoneWorld';
 
 let world;
@@ -29,6 +39,31 @@ test('a memory staged and sent by the phone reaches another person byte for byte
   expect((await owner.memories(capsuleId)).map(({ id }) => id)).toEqual([memoryId]);
   expect(Buffer.from(await owner.client.media.bytes(memoryId, 'full')).equals(full)).toBe(true);
   expect(await phone.vault.list('staged')).toEqual([]);
+});
+
+test("the frozen vectors open with the phone's cipher", async () => {
+  const read = (file) => [file, new Uint8Array(readFileSync(`tests/frozen/v1/${file}`))];
+  const streams = Object.fromEntries(STREAM_FILES.map(read));
+  expect(await openVectors(cipher, streams)).toEqual(FROZEN_CONTENT);
+});
+
+test('a write that fills the disk is refused as such, and leaves the old file', async () => {
+  await files.write('full/record', Uint8Array.of(1));
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0);
+  jest.spyOn(FileSystemFileHandle.prototype, 'writeBytes').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await expect(files.write('full/record', Uint8Array.of(2))).rejects.toMatchObject({
+    code: 'device_full',
+  });
+  expect(await files.list('full')).toEqual(['record']);
+  expect([...(await files.read('full/record'))]).toEqual([1]);
+});
+
+test('a missing file is never handed to the system to upload', async () => {
+  const start = jest.spyOn(FileSystemUploadTask.prototype, 'start');
+  await expect(upload({ path: 'gone', url: world.url })).rejects.toThrow('missing');
+  expect(start).not.toHaveBeenCalled();
 });
 
 test('a write that a crash cut short leaves the old file or the new one, never a mix', async () => {
@@ -64,8 +99,10 @@ test('plaintext left by a player or recorder is swept at launch', async () => {
   expect([new File(uri).exists, recording.exists]).toEqual([false, false]);
 });
 
+const photo = { uri: 'file:///a.jpg', fileName: 'a.jpg', mimeType: 'image/jpeg' };
+
 test('the photo library is written only with leave, and never read', async () => {
-  const photo = { uri: 'file:///a.jpg', fileName: 'a.jpg', mimeType: 'image/jpeg' };
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   expect(await saveFile(photo)).toBe('denied');
   expect(Asset.create).not.toHaveBeenCalled();
@@ -73,4 +110,11 @@ test('the photo library is written only with leave, and never read', async () =>
   expect(await saveFile(photo)).toBe('done');
   expect(requestPermissionsAsync).toHaveBeenLastCalledWith(true, []);
   expect(Asset.create).toHaveBeenCalledWith(photo.uri);
+});
+
+test('from Android 11 on, saving asks for nothing', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  requestPermissionsAsync.mockClear();
+  expect(await saveFile(photo)).toBe('done');
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });

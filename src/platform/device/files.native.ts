@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Bytes } from '@/crypto/engine';
-import { MIB } from '@/domain/limits';
 import type { FileStore } from '@/services/adapters';
-import { Problem } from '@/services/problems';
+
+import { appendToFile, blameFullDisk } from './writing.native';
 
 /**
  * The library's move deletes its target first. So a write goes from PARTIAL to WHOLE to its name,
@@ -11,6 +11,7 @@ import { Problem } from '@/services/problems';
  */
 const PARTIAL = '~partial';
 const WHOLE = '~whole';
+/** plugins/withoutBackup.js keeps this folder out of iOS backups. */
 const ROOT = 'capsule-store';
 
 /** Resolved each time, because iOS moves the app's folder with every update. */
@@ -27,11 +28,11 @@ export const files: FileStore = {
     const partial = storedFile(path + PARTIAL);
     try {
       partial.create({ intermediates: true, overwrite: true });
-      partial.write(bytes);
+      appendToFile(partial, bytes);
     } catch (cause) {
-      const isFull = Paths.availableDiskSpace < bytes.length + 16 * MIB;
+      const failure = blameFullDisk(cause, bytes.length);
       if (partial.exists) partial.delete();
-      throw isFull ? new Problem('device_full', { cause }) : cause;
+      throw failure;
     }
     partial.moveSync(storedFile(path + WHOLE), { overwrite: true });
     moveIntoPlace(path);

@@ -3,7 +3,10 @@ import type { Uploader } from '@/services/adapters';
 import { storedFile } from './files.native';
 
 export const upload: Uploader = async ({ path, url, headers, signal, onProgress }) => {
-  const answer = await storedFile(path).upload(url, {
+  const file = storedFile(path);
+  // An iOS background session does not reject a missing file: it raises an exception that ends the app.
+  if (!file.exists) throw new Error('The file to upload is missing');
+  const answer = await file.upload(url, {
     httpMethod: 'PUT',
     headers,
     signal,
