@@ -15,6 +15,18 @@ const LAYERS = [
 ];
 const WITHOUT_REACT = ['services', 'i18n', 'crypto', 'domain'];
 const REACT_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*'];
+// The types, Node and browsers all have these, and screens never run under Hermes in a test.
+const MISSING_IN_HERMES = [
+  'DisplayNames',
+  'fromAsync',
+  'groupBy',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'throwIfAborted',
+  'toSorted',
+];
 
 const foldersOf = (layers) => layers.flatMap((layer) => [`@/${layer}`, `@/${layer}/**`]);
 
@@ -55,6 +67,16 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}', 'server/src/**/*.ts'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.{web,worker}.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((property) => ({ property, message: 'Phones lack this.' })),
+      ],
+    },
   },
   ...LAYERS.map(layerRules),
   forbidImports(

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { Button, CenteredScreen, FailureNotice, FormField, Glass } from '@/components/kit';
 import { typedWords } from '@/crypto/phrase';
+import { useBackButton } from '@/platform/backButton';
 import { forgetPendingPhrase } from '@/services/pendingPhrase';
 import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
@@ -21,6 +22,7 @@ const nameOf = (position: number): string => `word${position}`;
 export function PhraseCheck({ phrase, positions, onBack }: PhraseCheckProps): ReactNode {
   const t = useT();
   const client = getClient();
+  useBackButton(onBack);
   const words = phrase.split(' ');
   const wordAt = (position: number): z.ZodString =>
     z

@@ -1,4 +1,3 @@
-/* eslint-disable no-extend-native */
 // What React Native 0.86's Hermes (v250829098) has and the only published Hermes binary, 0.12, lacks.
 // Add only what that version's include/hermes/VM/PredefinedStrings.def or lib/InternalJavaScript
 // names. It has no toSorted, groupBy, iterator helpers, FinalizationRegistry or Symbol.dispose.
