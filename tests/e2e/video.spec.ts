@@ -3,8 +3,9 @@ import sharp from 'sharp';
 
 import { greyAt, inOldCodec, makeClip, marksIn } from '../support/clipFiles';
 import { open } from '../video/support';
+import { button } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, guestAdding, recordFor } from './support/recordings';
+import { alert, guestAdding, recordFor } from './support/recordings';
 
 const PLACE = '+48.8584+002.2945/';
 
@@ -84,7 +85,7 @@ test('acceptance 8: a 45-second video is refused with a trim prompt', async ({ w
   const { page } = await guestAdding(world, visit, 'Video');
   await choose(page, 'speech.mp4', await makeClip({ seconds: 45 }));
 
-  await expect(page.getByRole('alert')).toContainText(
+  await expect(alert(page, 'This video is too long')).toContainText(
     'speech.mp4 runs for 0:45. Trim it to 30 seconds or less to add it.',
   );
   await expect(button(page, 'Trim video')).toBeVisible();
@@ -154,7 +155,7 @@ test('a bad file is named with its cause, and the draft is kept', async ({ world
     ['half.mp4', clip.subarray(0, clip.length / 2), 'The file is cut off.'],
   ] as const) {
     await choose(page, name, bytes);
-    await expect(page.getByRole('alert')).toContainText(`${name} was not added${cause}`);
+    await expect(alert(page, `${name} was not added`)).toContainText(cause);
   }
   await expect(page.getByLabel('Caption')).toHaveValue('The first dance');
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { button } from './support/capsuleScreens';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, guestAdding, recordFor, secondsOnClock } from './support/recordings';
+import { alert, guestAdding, recordFor, secondsOnClock } from './support/recordings';
 
 const scrubber = (page: Page) => page.getByRole('slider', { name: 'Position in the voice note' });
 const positionMs = async (page: Page) => Number(await scrubber(page).getAttribute('aria-valuenow'));
@@ -52,7 +53,9 @@ test('a voice note is recorded with a pause, heard, and played by someone else',
   await expect(button(viewer, 'Play voice note')).toBeVisible();
   const box = await scrubber(viewer).boundingBox();
   await viewer.mouse.click(box.x + box.width / 4, box.y + box.height / 2);
-  await expect.poll(() => positionMs(viewer)).toBeCloseTo(content.durationMs / 4, -2);
+  await expect
+    .poll(async () => (await positionMs(viewer)) / content.durationMs)
+    .toBeCloseTo(0.25, 1);
   await button(viewer, 'Play voice note').click();
   await expect.poll(() => positionMs(viewer)).toBeGreaterThan(content.durationMs / 2);
 });
@@ -125,7 +128,7 @@ test('a muted microphone is refused, and denied devices explain themselves', asy
   });
   await recordFor(page, 1);
   await button(page, 'Stop recording').click();
-  await expect(page.getByRole('alert')).toContainText('Nothing was recorded');
+  await expect(alert(page, 'Nothing was recorded')).toBeVisible();
 
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);

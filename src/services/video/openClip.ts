@@ -28,8 +28,8 @@ const MISSING_SECONDS_TOLERATED = 1;
 const CLOSEST_KEY_FRAMES_MS = 200;
 const MAX_KEY_FRAMES = 200_000;
 
-// It warns of every old codec, and those are handled.
-Logging.level = LogLevel.Errors;
+// It logs every old codec and damaged header, and both are handled here.
+Logging.level = LogLevel.Silent;
 
 /** A video file that has been measured. Its times come from its frames, not from a header. */
 export interface Clip extends TrimRange {

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 
 import type { Actor } from '../../../tools/support/actor';
 import type { World } from '../../support/world';
+import { button } from './capsuleScreens';
 import { expect } from './fixtures';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const alert = (page: Page, text: string) =>
+  page.getByRole('alert').filter({ hasText: text });
 
 /** An owner, and a guest who is on one tab of Add Memory. */
 export async function guestAdding(
