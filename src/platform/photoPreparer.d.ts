@@ -1,5 +1,5 @@
 import type { Bytes } from '@/crypto/engine';
-import type { PreparedPhoto } from '@/services/photo/preparePhoto';
+import type { PreparedPhoto } from '@/services/photo/preparedPhoto';
 import type { PickedFile } from '@/services/pickedFile';
 
 /** How many photos to ask for at once to keep this device busy without filling its memory. */

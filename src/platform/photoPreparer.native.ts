@@ -4,7 +4,8 @@ import pLimit from 'p-limit';
 import type { Bytes } from '@/crypto/engine';
 import { MIB } from '@/domain/limits';
 import { photoFaultReason } from '@/services/photo/fault';
-import { prepareCover, type PreparedPhoto, preparePhoto } from '@/services/photo/preparePhoto';
+import type { PreparedPhoto } from '@/services/photo/preparedPhoto';
+import { prepareCover, preparePhoto } from '@/services/photo/preparePhoto';
 import type { PickedFile } from '@/services/pickedFile';
 import { Problem } from '@/services/problems';
 

@@ -3,7 +3,7 @@ import { proxy } from 'comlink';
 import type { Bytes } from '@/crypto/engine';
 import { PhotoFault } from '@/services/photo/fault';
 import type { Picture } from '@/services/photo/picture';
-import type { PreparedPhoto } from '@/services/photo/preparePhoto';
+import type { PreparedPhoto } from '@/services/photo/preparedPhoto';
 import type { PickedFile } from '@/services/pickedFile';
 
 import type { HeicWorker } from './photo/heic.worker';

@@ -19,6 +19,7 @@ import {
 } from '../support/photoFiles';
 import { cachedFile, unreleased } from './support/imageManipulator';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./support/imageManipulator'));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible', Current: 'current' },

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { PHOTO_LOOKAHEAD, preparePickedPhoto } from '@/platform/photoPreparer';
 import { runBatch } from '@/services/photo/batch';
-import { toPreparedMemory } from '@/services/photo/preparePhoto';
+import { toPreparedMemory } from '@/services/photo/preparedPhoto';
 import type { PickedFile } from '@/services/pickedFile';
 import type { PreparedMemory } from '@/services/preparedMemory';
 

@@ -2,7 +2,8 @@ import { expose, transfer } from 'comlink';
 
 import type { Bytes } from '@/crypto/engine';
 import { sourceFromBlob } from '@/services/byteSource';
-import { prepareCover, type PreparedPhoto, preparePhoto } from '@/services/photo/preparePhoto';
+import type { PreparedPhoto } from '@/services/photo/preparedPhoto';
+import { prepareCover, preparePhoto } from '@/services/photo/preparePhoto';
 
 import { createRenderer, type HeicConverter } from './renderer.web';
 

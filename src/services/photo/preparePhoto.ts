@@ -5,8 +5,6 @@ import type { ContentOf } from '@/domain/details';
 import { KIB, LIMITS } from '@/domain/limits';
 
 import type { ByteSource } from '../adapters';
-import { sourceFromBytes } from '../byteSource';
-import type { PreparedMemory } from '../preparedMemory';
 import { previewCut, thumbnailCut, tileCut } from './cuts';
 import { withDisplayExif } from './exif';
 import { type PhotoFacts, readFacts } from './facts';
@@ -21,6 +19,7 @@ import {
   turnedSize,
   turnFor,
 } from './picture';
+import type { PreparedPhoto } from './preparedPhoto';
 
 const CONVERSION_QUALITY = 0.92;
 /** The last is small enough for pure noise. */
@@ -42,13 +41,6 @@ const SHARED_TYPES: Partial<Record<PhotoFormat, ContentOf<'photo'>['mimeType']>>
 export interface PhotoTools {
   renderer: PhotoRenderer;
   sha256(data: Bytes): Promise<Bytes>;
-}
-
-/** Plain data, so that it can leave a worker. */
-export interface PreparedPhoto {
-  content: ContentOf<'photo'>;
-  takenDay: string | null;
-  parts: { full: Bytes; preview: Bytes; thumbnail: Bytes };
 }
 
 async function read(source: ByteSource, length: number): Promise<Bytes> {
@@ -127,16 +119,4 @@ export async function prepareCover(source: ByteSource, renderer: PhotoRenderer):
     if (cover && cover.length <= COVER_BYTES) return cover;
   }
   throw new PhotoFault('unsupported');
-}
-
-export function toPreparedMemory({ content, takenDay, parts }: PreparedPhoto): PreparedMemory {
-  return {
-    content,
-    takenDay,
-    parts: {
-      full: sourceFromBytes(parts.full),
-      preview: sourceFromBytes(parts.preview),
-      thumbnail: sourceFromBytes(parts.thumbnail),
-    },
-  };
 }
