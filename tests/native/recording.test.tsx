@@ -20,6 +20,7 @@ jest.mock('expo-camera', () => require('./support/recorders').expoCamera());
 jest.mock('expo-video', () => require('./support/recorders').expoVideo());
 jest.mock('expo-image-manipulator', () => require('./support/recorders').expoImageManipulator());
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible', Current: 'current' },
   launchImageLibraryAsync: jest.fn(),

@@ -16,7 +16,7 @@ const inWorker = createWorkerPool<Engine>(
  * A worker cannot start offline unless its script is cached, and adding must work offline. A job
  * that failed for its own reasons fails here again in the same way.
  */
-function run(job: (engine: Engine) => Promise<Bytes>): Promise<Bytes> {
+function run<Result>(job: (engine: Engine) => Promise<Result>): Promise<Result> {
   return inWorker(job).catch(() => job(nobleEngine));
 }
 
