@@ -17,6 +17,15 @@ export type Translate = (key: MessageKey, values?: Record<string, string | numbe
 
 const PLACEHOLDER = /%\{(\w+)\}/g;
 
+const countFormats = new Map<string, Intl.NumberFormat>();
+
+/** `toLocaleString` makes a new formatter for each call, and every tile has a count. */
+function formatCount(count: number, locale: string): string {
+  const format = countFormats.get(locale) ?? new Intl.NumberFormat(locale);
+  countFormats.set(locale, format);
+  return format.format(count);
+}
+
 const i18n = new I18n(CATALOGUES);
 for (const locale of LOCALES) {
   i18n.pluralization.register(locale, (_, count) => [pluralRules[locale](count), 'other']);
@@ -25,7 +34,7 @@ for (const locale of LOCALES) {
 i18n.interpolate = (_, message, values) =>
   message.replace(PLACEHOLDER, (_match: string, name: string) => {
     const value: unknown = values[name];
-    return name === 'count' ? Number(value).toLocaleString(values.locale) : String(value);
+    return name === 'count' ? formatCount(Number(value), values.locale) : String(value);
   });
 
 export function translatorFor(locale: Locale): Translate {

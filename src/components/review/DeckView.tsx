@@ -8,10 +8,10 @@ import { haptics } from '@/platform/haptics';
 import type { OpenedMemory } from '@/services/memories';
 import { type Move, movesTo, type Verdict } from '@/services/review/moves';
 import type { ReviewDeck } from '@/services/review/reviewDeck';
-import { contentHashOf, keepOne } from '@/services/review/twins';
+import { contentHashOf, keepOne, type Twins } from '@/services/review/twins';
 import { useFormat, useT } from '@/state/locale';
 import { useLastStep } from '@/state/reviewHooks';
-import { spacing } from '@/theme';
+import { radii, shadows, spacing } from '@/theme';
 
 import { DeckControls } from './DeckControls';
 import { attempt } from './reportOutcome';
@@ -19,6 +19,9 @@ import { ReviewCard } from './ReviewCard';
 import { ReviewFrame, type ReviewViewProps } from './ReviewFrame';
 import { SealBar } from './SealBar';
 import { useReadiness } from './useReadiness';
+
+/** The card underneath is laid a moment later, so that the one on top is drawn first. */
+const UNDERLAY_MS = 120;
 
 /** One at a time. */
 export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck }): ReactNode {
@@ -30,16 +33,17 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
   const lastStep = useLastStep(desk);
   const { card, upcoming } = state;
   const isReady = useReadiness(card?.turn);
+  const hasUnderlay = useReadiness(card?.turn, UNDERLAY_MS);
   const [visible, setVisible] = useState<string[]>([]);
   const mayApprove = !!card && !card.change && visible.includes(card.memory.id);
-  const hash = card && contentHashOf(card.memory);
-  const twins = lists.twins.find(({ id }) => id === hash);
+  const twinsOf = (memory: OpenedMemory): Twins | undefined =>
+    lists.twins.find(({ id }) => id === contentHashOf(memory));
   const { isComplete, error } = lists.pending;
 
   const noteVisible = useCallback((id: string, isVisible: boolean) => {
     setVisible((ids) => {
       if (ids.includes(id) === isVisible) return ids;
-      return isVisible ? [...ids, id] : ids.filter((other) => other !== id);
+      return isVisible ? [...ids.slice(-3), id] : ids.filter((other) => other !== id);
     });
   }, []);
 
@@ -62,6 +66,7 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
 
   /** The copy that is already approved stays; otherwise the one on screen. */
   function keepOneCopy(): void {
+    const twins = card && twinsOf(card.memory);
     const approved = twins?.copies.find(({ review }) => review === 'approved');
     if (twins && decide((seen) => keepOne(twins, (approved ?? seen).id))) haptics.success();
   }
@@ -112,13 +117,14 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
     >
       <View style={styles.table}>
         {!card && (isComplete && pendingCount === 0 ? finished : waiting)}
+        {card && <View style={styles.shadow} />}
         {card &&
-          [card.memory, ...upcoming.slice(0, 1)].map((memory, depth) => (
+          [card.memory, ...upcoming.slice(0, hasUnderlay ? 1 : 0)].map((memory, depth) => (
             <ReviewCard
               key={`${memory.id}/${memory.revision}`}
               memory={memory}
               change={depth === 0 ? card.change : null}
-              twins={twins}
+              twins={twinsOf(memory)}
               isOnTop={depth === 0}
               isActive={depth === 0 && isFocused}
               isReady={isReady}
@@ -136,4 +142,5 @@ export function DeckView({ deck, ...view }: ReviewViewProps & { deck: ReviewDeck
 
 const styles = StyleSheet.create({
   table: { flex: 1, marginHorizontal: spacing.gutter, marginTop: spacing.md },
+  shadow: { ...StyleSheet.absoluteFill, borderRadius: radii.panel, boxShadow: shadows.glass },
 });

@@ -39,12 +39,11 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
   const [isPhotoVisible, setIsPhotoVisible] = useState(false);
   const { id, kind, author, details } = memory;
   const isPhoto = details?.content.kind === 'photo';
+  // Only a photo takes long enough to draw to be worth drawing underneath.
+  const isLaidOut = isOnTop || isPhoto;
   const isVisible = isPhoto ? isPhotoVisible : details !== null;
 
-  useEffect(() => {
-    onVisible(id, isVisible);
-    return () => onVisible(id, false);
-  }, [onVisible, id, isVisible]);
+  useEffect(() => onVisible(id, isVisible), [onVisible, id, isVisible]);
 
   return (
     <SwipeCard
@@ -56,7 +55,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
       onSwipe={props.onVerdict}
     >
       <View style={[styles.stage, (kind === 'video' || kind === 'voice') && styles.night]}>
-        {(isOnTop || isPhoto) && change?.kind !== 'deleted' && (
+        {isLaidOut && change?.kind !== 'deleted' && (
           <MemoryStage
             memoryId={id}
             content={details?.content ?? null}
@@ -67,7 +66,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
             onRetry={props.onRetry}
           />
         )}
-        {isOnTop && isPhotoVisible && !change && (
+        {isPhotoVisible && !change && (
           <IconButton
             icon="expand-outline"
             variant="onDark"
@@ -85,7 +84,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
           </View>
         )}
       </View>
-      {isOnTop && (
+      {isLaidOut && (
         <View onLayout={({ nativeEvent }) => setFactsHeight(nativeEvent.layout.height)}>
           <CardFacts
             memory={memory}
@@ -95,7 +94,7 @@ export function ReviewCard(props: ReviewCardProps): ReactNode {
           />
         </View>
       )}
-      {isOnTop && !change && (
+      {isLaidOut && !change && (
         <View style={styles.timeLeft}>
           <StateChip memory={memory} />
         </View>

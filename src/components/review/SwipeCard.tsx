@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -10,12 +10,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { BADGES } from '@/components/grid/memoryWords';
-import { Icon, Text } from '@/components/kit';
+import { Icon } from '@/components/kit';
 import { OUT_OF_REACH, sideSwipe } from '@/components/viewer/sideSwipe';
 import type { MemoryKind } from '@/domain/model';
 import { haptics } from '@/platform/haptics';
 import type { Verdict } from '@/services/review/moves';
-import { useT } from '@/state/locale';
 import { colors, radii, shadows, spacing, statusTones } from '@/theme';
 
 /** Only distance decides, never speed: a flick that was meant as a scroll must do nothing. */
@@ -24,9 +23,10 @@ const RESISTANCE = 0.2;
 const DEGREES_PER_POINT = 0.035;
 const AWAY = { duration: 140 };
 const BACK = { duration: 200 };
+/** A browser then paints each card once, ahead of time, and only moves it. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } as ViewStyle });
 
 function Stamp({ verdict, offset }: { verdict: Verdict; offset: SharedValue<number> }): ReactNode {
-  const t = useT();
   const isApproval = verdict === 'approved';
   const { fill, text } = statusTones[BADGES[verdict].tone];
   const strength = useAnimatedStyle(() => {
@@ -38,11 +38,8 @@ function Stamp({ verdict, offset }: { verdict: Verdict; offset: SharedValue<numb
       aria-hidden
       style={[styles.stamp, isApproval ? styles.left : styles.right, strength]}
     >
-      <View style={[styles.seal, { backgroundColor: fill }]}>
-        <Icon name={BADGES[verdict].icon} size={22} tone={text} />
-        <Text variant="subtitle" tone={text}>
-          {t(isApproval ? 'review.approve' : 'review.leaveOut')}
-        </Text>
+      <View style={[styles.disc, { backgroundColor: fill }]}>
+        <Icon name={BADGES[verdict].icon} size={40} tone={text} />
       </View>
     </Animated.View>
   );
@@ -119,7 +116,7 @@ export function SwipeCard({
       style={[StyleSheet.absoluteFill, isOnTop && styles.onTop]}
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.card, isOnTop && styles.raised, movement]}>
+        <Animated.View style={[styles.card, OWN_LAYER, movement]}>
           {children}
           <Stamp verdict="approved" offset={offset} />
           <Stamp verdict="left_out" offset={offset} />
@@ -131,17 +128,19 @@ export function SwipeCard({
 
 const styles = StyleSheet.create({
   onTop: { zIndex: 1 },
-  card: { flex: 1, padding: spacing.sm, borderRadius: radii.panel, backgroundColor: colors.paper },
-  raised: { boxShadow: `${shadows.glassEdge}, ${shadows.glass}` },
-  stamp: { position: 'absolute', top: spacing.xl, pointerEvents: 'none' },
+  card: {
+    flex: 1,
+    padding: spacing.sm,
+    borderRadius: radii.panel,
+    backgroundColor: colors.paper,
+    boxShadow: `${shadows.glassEdge}, ${shadows.control}`,
+  },
+  stamp: { position: 'absolute', top: 2 * spacing.xxl, pointerEvents: 'none' },
   left: { left: spacing.xl },
   right: { right: spacing.xl },
-  seal: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm + 2,
+  disc: {
+    padding: spacing.lg,
     borderRadius: radii.pill,
+    boxShadow: shadows.control,
   },
 });

@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 const SETTLING_MS = 450;
 
 /** False for a moment after each new card is drawn, so that a second tap meets nothing. */
-export function useReadiness(turn: number | undefined): boolean {
+export function useReadiness(turn: number | undefined, afterMs = SETTLING_MS): boolean {
   const [readyTurn, setReadyTurn] = useState<number | undefined | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setReadyTurn(turn), SETTLING_MS);
+    const timer = setTimeout(() => setReadyTurn(turn), afterMs);
     return () => clearTimeout(timer);
-  }, [turn]);
+  }, [turn, afterMs]);
   return readyTurn === turn;
 }
