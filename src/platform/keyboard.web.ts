@@ -13,10 +13,11 @@ function isTaken(event: KeyboardEvent): boolean {
 
 export function watchKeys(listener: (key: string) => boolean): () => void {
   const onKeyDown = (event: KeyboardEvent): void => {
-    if (!event.repeat && !isTaken(event) && listener(event.key.toLowerCase())) {
-      event.preventDefault();
-    }
+    if (isTaken(event)) return;
+    // A held Enter would press the focused button again and again.
+    const isUsed = event.repeat ? event.key === 'Enter' : listener(event.key.toLowerCase());
+    if (isUsed) event.preventDefault();
   };
-  document.addEventListener('keydown', onKeyDown);
-  return () => document.removeEventListener('keydown', onKeyDown);
+  document.addEventListener('keydown', onKeyDown, { capture: true });
+  return () => document.removeEventListener('keydown', onKeyDown, { capture: true });
 }

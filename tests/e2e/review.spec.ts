@@ -87,10 +87,19 @@ test('decides by button, key and swipe, never twice, and takes it all back', asy
   world,
   visit,
 }) => {
-  const { ada, addPhoto, reviews, path } = await couple(world);
+  const { ada, id, addPhoto, reviews, path } = await couple(world);
   for (const caption of ['One', 'Two', 'Three', 'Four', 'Five']) await addPhoto(caption);
-  const page = await visit(ada, path);
-  await untilReady(page, 'One');
+  const page = await visit(ada, `/capsule/${id}/people`);
+
+  await test.step('a download that failed can be tried again', async () => {
+    await page.route('**/objects/**', (route) => route.abort());
+    await page.goto(path);
+    await expect(card(page)).toContainText('The download failed.');
+    await expect(button(page, 'Approve')).toBeDisabled();
+    await page.unroute('**/objects/**');
+    await button(page, 'Try again').click();
+    await untilReady(page, 'One');
+  });
   await expectAccessible(page);
 
   // Both taps come from inside the page, so that a busy machine cannot part them.
@@ -119,6 +128,18 @@ test('decides by button, key and swipe, never twice, and takes it all back', asy
     await expect(card(page)).toContainText(caption);
   }
   await expect.poll(reviews).toEqual(Array(5).fill('pending'));
+
+  await test.step('a held Enter presses the focused button once', async () => {
+    await untilReady(page, 'One');
+    await button(page, 'Leave out').focus();
+    await page.keyboard.down('Enter');
+    await untilReady(page, 'Two');
+    await page.keyboard.down('Enter');
+    await page.keyboard.up('Enter');
+    await page.keyboard.press('z');
+    await expect(card(page)).toContainText('One');
+    await expect.poll(reviews).toEqual(Array(5).fill('pending'));
+  });
 
   await test.step('a decision that does not arrive rolls back', async () => {
     await page.route('**/reviews', (route) =>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button, Text } from '@/components/kit';
+import { useBackButton } from '@/platform/backButton';
 import type { Move } from '@/services/review/moves';
 import { keepOne, type Twins } from '@/services/review/twins';
 import { useT } from '@/state/locale';
@@ -17,6 +18,7 @@ interface TwinsViewProps extends ReviewViewProps {
 /** Identical photos, a group at a time or all at once. */
 export function TwinsView({ onDecide, onClose, ...view }: TwinsViewProps): ReactNode {
   const t = useT();
+  useBackButton(onClose);
   const [choices, setChoices] = useState<Record<string, string>>({});
   // "Keep one of each" covers the copies that were here on arrival, never one that came since.
   const [known] = useState(
