@@ -15,8 +15,6 @@ import { Trouble } from './Trouble';
 interface MemoryStageProps extends PhotoStageProps {
   /** Null for a memory that could not be decrypted. */
   content: MemoryContent | null;
-  /** Only an active stage makes a sound. */
-  isActive: boolean;
   /** Reads a memory that could not be decrypted again. */
   onRetry?(): void;
 }
@@ -25,9 +23,9 @@ interface MemoryStageProps extends PhotoStageProps {
 const SCROLLS_ONLY_DOWN = Platform.select({ web: { touchAction: 'pan-y' } as ViewStyle });
 
 /** One memory, large. It fills its parent, which should be dark for a video or a voice note. */
-export function MemoryStage({ content, isActive, onRetry, ...photo }: MemoryStageProps): ReactNode {
+export function MemoryStage({ content, onRetry, ...photo }: MemoryStageProps): ReactNode {
   const t = useT();
-  const { memoryId } = photo;
+  const { memoryId, isActive } = photo;
   switch (content?.kind) {
     case undefined:
       return (

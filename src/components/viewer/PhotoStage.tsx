@@ -12,6 +12,8 @@ import { Trouble } from './Trouble';
 
 export interface PhotoStageProps {
   memoryId: string;
+  /** False while it waits out of sight. Only an active stage makes a sound. */
+  isActive: boolean;
   label?: string;
   isOnLight?: boolean;
   /** Whether the photo can be seen, if only as its thumbnail so far. */
@@ -23,6 +25,7 @@ export interface PhotoStageProps {
 /** The thumbnail first, since it is small or already here, and the preview over it. */
 export function PhotoStage({
   memoryId,
+  isActive,
   label,
   isOnLight,
   onVisible,
@@ -37,6 +40,13 @@ export function PhotoStage({
   const loadFailure = preview.error ? t(`failures.${failureCode(preview.error)}`) : null;
   const failure = isUndrawable ? t('memory.damaged') : loadFailure;
   const isVisible = isDrawn && !failure;
+
+  // What failed out of sight gets another try before anyone is told.
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive !== wasActive) {
+    setWasActive(isActive);
+    if (isActive && preview.error) preview.retry();
+  }
 
   useEffect(() => onVisible?.(isVisible), [onVisible, isVisible]);
 

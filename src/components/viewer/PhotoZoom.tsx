@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
   ResumableZoom,
@@ -21,7 +23,6 @@ interface PhotoZoomProps {
   memoryId: string;
   content: ContentOf<'photo'>;
   isActive: boolean;
-  isZoomed: boolean;
   onZoomChange(isZoomed: boolean): void;
   onTap(): void;
   children: ReactNode;
@@ -43,13 +44,14 @@ export function PhotoZoom({
   memoryId,
   content,
   isActive,
-  isZoomed,
   onZoomChange,
   onTap,
   children,
 }: PhotoZoomProps): ReactNode {
   const zoom = useRef<ResumableZoomRefType>(null);
   const [room, setRoom] = useState<Size<number>>();
+  const scale = useSharedValue(1);
+  const [isZoomed, setIsZoomed] = useState(false);
   const [wantsFull, setWantsFull] = useState(false);
   if (wantsFull !== (isActive && (wantsFull || isZoomed))) setWantsFull(!wantsFull);
   const full = useMediaUri(wantsFull ? memoryId : null, 'full', content.mimeType);
@@ -59,11 +61,21 @@ export function PhotoZoom({
     if (!isActive) zoom.current?.reset(false);
   }, [isActive]);
 
-  function zoomTo(scale: number): void {
-    if (!isActive) return;
-    zoom.current?.zoom(scale);
-    onZoomChange(scale > 1);
-  }
+  // Read from the scale itself, since the gestures' own events overlap.
+  useAnimatedReaction(
+    () => scale.get() > 1.01,
+    (isCloser, wasCloser) => {
+      if (isCloser !== wasCloser) scheduleOnRN(setIsZoomed, isCloser);
+    },
+  );
+  const report = useEffectEvent((isCloser: boolean) => isActive && onZoomChange(isCloser));
+  useEffect(() => {
+    if (!isZoomed) return;
+    report(true);
+    return () => void report(false);
+  }, [isZoomed]);
+
+  const zoomTo = (to: number): void => void (isActive && zoom.current?.zoom(to));
   useKeys({ '+': () => zoomTo(CLOSEST), '=': () => zoomTo(CLOSEST), '-': () => zoomTo(1) });
 
   return (
@@ -77,9 +89,10 @@ export function PhotoZoom({
         maxScale={CLOSEST}
         panEnabled={isZoomed}
         onTap={onTap}
-        onPinchStart={() => onZoomChange(true)}
-        onDoubleTapStart={() => onZoomChange(true)}
-        onGestureEnd={() => onZoomChange((zoom.current?.getState().scale ?? 1) > 1.01)}
+        onUpdate={(state) => {
+          'worklet';
+          scale.set(state.scale);
+        }}
       >
         <View style={[styles.photo, size]}>
           {children}

@@ -68,7 +68,6 @@ export function ViewerPage({
         memoryId={memoryId}
         content={photo}
         isActive={isActive}
-        isZoomed={isActive && mode === 'zoomed'}
         onZoomChange={(isZoomed) => onMode(() => (isZoomed ? 'zoomed' : 'framed'))}
         onTap={() => onMode((was) => (was === 'framed' ? 'bare' : was === 'bare' ? 'framed' : was))}
       >
