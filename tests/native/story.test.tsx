@@ -72,6 +72,9 @@ jest.mock('expo-image', () => {
   return { Image };
 });
 
+// Every screen is compiled during the test, which takes long with a cold cache on a small machine.
+jest.setTimeout(600_000);
+
 let world;
 beforeAll(async () => void (world = await startPhoneWorld()));
 afterAll(() => world.close());
