@@ -51,7 +51,7 @@ const press = (name: string) =>
 
 /** What was handed over, by file name, once the batch has ended. */
 async function delivered() {
-  await waitFor(() => expect(onBusyChange).toHaveBeenLastCalledWith(false));
+  await waitFor(() => expect(onBusyChange).toHaveBeenLastCalledWith(false, expect.any(Boolean)));
   const photos = onPrepared.mock.calls.map(async ([{ parts, ...prepared }, name]) => {
     const read = async (part: string) => Buffer.from(await parts[part].read(0, parts[part].size));
     return {

@@ -2,17 +2,19 @@ import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Glass, Notice, Screen, Text } from '@/components/kit';
+import { Button, EmptyState, Glass, Notice, Screen, Text } from '@/components/kit';
 import { useLetterTools } from '@/components/letter/useLetterTools';
 import { PhotoCapture } from '@/components/photo/PhotoCapture';
+import type { MemoryNotes } from '@/domain/details';
 import { LIMITS } from '@/domain/limits';
 import type { MemoryKind } from '@/domain/model';
 import { whyNotAdd } from '@/domain/rules/memory';
 import type { OpenedCapsule } from '@/services/capsules';
 import { BLANK_DRAFT, type Draft, notesAsTyped, sendableNotes } from '@/services/drafts/draft';
 import { itemsOfKind } from '@/services/drafts/drafts';
-import { outgoingOf, today } from '@/services/drafts/sending';
-import type { PreparedMemory } from '@/services/preparedMemory';
+import { EarlyAdd } from '@/services/drafts/earlyAdd';
+import { repeatsAmong } from '@/services/drafts/repeats';
+import { outgoingItem, outgoingOf, today } from '@/services/drafts/sending';
 import { failureCode } from '@/services/problems';
 import type { StagedMemory } from '@/services/queue/staging';
 import { getClient } from '@/state/client';
@@ -34,6 +36,7 @@ import { useDrafts, useFromDrafts } from './useDrafts';
 import { useMembers } from './useMembers';
 import { useRepeats } from './useRepeats';
 import { useSending } from './useSending';
+import { useStaging } from './useStaging';
 
 interface Props {
   capsule: OpenedCapsule;
@@ -47,7 +50,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const client = getClient();
   const drafts = useDrafts();
   const [kind, setKind] = useState<MemoryKind>(() => drafts.latestKind() ?? 'photo');
-  const [isPreparing, setIsPreparing] = useState(false);
+  const { isPreparing, isAddingEarly, stage, onBatchChange, addEarly } = useStaging(capsule.id);
   const [keepsPhotoTab, setKeepsPhotoTab] = useState(false);
   const [openPhotoId, setOpenPhotoId] = useState<string>();
   const scroller = useRef<ScrollView>(null);
@@ -70,16 +73,13 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const photos = useMemo(() => itemsOfKind(allItems, 'photo'), [allItems]);
   const items = itemsOfKind(allItems, kind);
   const isSurprise = useWatch({ control, name: 'isSurprise' });
+  const isWaitingForPhotos = kind === 'photo' && isPreparing;
 
   const { people, withKnownPeople } = useMembers(capsule);
-  const { repeatIds, settledRepeatIds } = useRepeats(capsule.id, photos);
+  const { repeatIds, addedHashes } = useRepeats(capsule.id, photos);
   const letterTools = useLetterTools();
   const flow = useSending();
 
-  const stage = useCallback(
-    (prepared: PreparedMemory, fileName?: string) => drafts.stage(capsule.id, prepared, fileName),
-    [drafts, capsule.id],
-  );
   const switchCapsule = useCallback(
     (capsuleId: string) => {
       drafts.moveTo(kind, capsuleId);
@@ -103,14 +103,24 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
     if (whyNotAdd(capsule, draft.isSurprise)) return scroller.current?.scrollToEnd();
     const isElsewhere = originId !== null && originId !== capsule.id;
     if (isElsewhere && !(await confirmCapsule(t, capsule))) return;
+
+    const hashes = kind === 'photo' ? await addedHashes() : [];
+    const notesOf = (item: StagedMemory): MemoryNotes =>
+      withKnownPeople(outgoingItem(draft, item)).notes;
+    const early = new EarlyAdd(client, capsule.id, hashes, notesOf);
+    const batch = isWaitingForPhotos && !draft.isSurprise ? await addEarly(early) : null;
+
     const memories = outgoingOf(client, kind, draft).map(withKnownPeople);
+    const place = { kind, capsuleId: capsule.id, isSurprise: draft.isSurprise };
     flow.begin(
-      { kind, capsuleId: capsule.id, isSurprise: draft.isSurprise, memories, skippedIds: [] },
-      kind === 'photo' ? await settledRepeatIds() : [],
+      { ...place, memories, skippedIds: [], addedEarly: early.added },
+      [...repeatsAmong(drafts.itemsOf(kind), [...early.hashes])],
+      batch?.hasRefusals ?? false,
     );
   }
 
-  const isWaitingForPhotos = kind === 'photo' && isPreparing;
+  // A surprise is approved on a preview of every photo, so it waits for them all.
+  const mustWait = isAddingEarly || (isWaitingForPhotos && (isSurprise || photos.length === 0));
   const addLabel = t(isSurprise ? 'capture.surprise.preview' : 'capture.add');
   const footer = (kind === 'letter' || hasContent || isWaitingForPhotos) && (
     <DraftFooter
@@ -128,9 +138,9 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       ) : null}
       {(kind === 'letter' || items.length > 0 || isWaitingForPhotos) && (
         <Button
-          label={isWaitingForPhotos ? t('capture.preparing') : addLabel}
-          isDisabled={isWaitingForPhotos}
-          isBusy={flow.isSending || isSubmitting}
+          label={mustWait ? t('capture.preparing') : addLabel}
+          isDisabled={mustWait}
+          isBusy={!mustWait && (flow.isSending || isSubmitting)}
           onPress={() => void form.handleSubmit(submit)()}
           testID="add-to-capsule"
         />
@@ -148,11 +158,21 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       scrollRef={scroller}
       footer={footer}
     >
-      <CapsuleSwitcher capsules={capsules} capsule={capsule} onChange={switchCapsule} />
-      <DraftOrigin originId={originId} capsule={capsule} capsules={capsules} onSwitch={onSwitch} />
-      <KindTabs kind={kind} onChange={switchKind} />
+      {isAddingEarly ? (
+        <EmptyState
+          icon="images-outline"
+          title={t('capture.early.title')}
+          message={t('capture.early.message')}
+        />
+      ) : (
+        <>
+          <CapsuleSwitcher capsules={capsules} capsule={capsule} onChange={switchCapsule} />
+          <DraftOrigin {...{ originId, capsule, capsules, onSwitch }} />
+          <KindTabs kind={kind} onChange={switchKind} />
+        </>
+      )}
 
-      {kind === 'photo' && photos.length > 0 && (
+      {kind === 'photo' && photos.length > 0 && !isAddingEarly && (
         <PhotoBatch
           {...{ form, photos, repeatIds, people }}
           openId={openPhotoId}
@@ -164,7 +184,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
           <PhotoCapture
             room={LIMITS.photosPerBatch - photos.length}
             onPrepared={stage}
-            onBusyChange={setIsPreparing}
+            onBusyChange={onBatchChange}
           />
         </View>
       )}
@@ -186,15 +206,19 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
         />
       )}
 
-      <Glass isPadded>
-        {kind === 'photo' && photos.length > 1 && (
-          <Text variant="subtitle" role="heading" aria-level={2}>
-            {t('capture.details.forAll', { count: photos.length })}
-          </Text>
-        )}
-        <NotesFields control={control} people={people} defaultDay={defaultDayOf(kind, items)} />
-      </Glass>
-      <SurpriseToggle control={control} isAllowed={!whyNotAdd(capsule, true)} />
+      {!isAddingEarly && (
+        <>
+          <Glass isPadded>
+            {kind === 'photo' && photos.length > 1 && (
+              <Text variant="subtitle" role="heading" aria-level={2}>
+                {t('capture.details.forAll', { count: photos.length })}
+              </Text>
+            )}
+            <NotesFields control={control} people={people} defaultDay={defaultDayOf(kind, items)} />
+          </Glass>
+          <SurpriseToggle control={control} isAllowed={!whyNotAdd(capsule, true)} />
+        </>
+      )}
       <SendingSheet flow={flow} people={people} />
     </Screen>
   );

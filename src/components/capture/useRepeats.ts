@@ -15,8 +15,8 @@ const PATIENCE_MS = 2 * SECOND;
 
 interface Repeats {
   repeatIds: ReadonlySet<string>;
-  /** The same, once the look-up has answered or had its time. */
-  settledRepeatIds(): Promise<string[]>;
+  /** The hashes of what was added before, once the look-up has answered or had its time. */
+  addedHashes(): Promise<string[]>;
 }
 
 /** Which of these photos this person has already added to a capsule. */
@@ -53,6 +53,6 @@ export function useRepeats(capsuleId: string, photos: StagedMemory[]): Repeats {
   );
   return {
     repeatIds,
-    settledRepeatIds: async () => [...repeatsAmong(photos, await lookUp.current)],
+    addedHashes: () => lookUp.current,
   };
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { showToast } from '@/components/kit';
@@ -17,7 +17,8 @@ export interface SendingFlow {
   question: Question | null;
   isSending: boolean;
   error: unknown;
-  begin(sending: Sending, repeatIds: string[]): void;
+  /** `staysOpen` keeps the screen there afterwards, for messages that are still to be read. */
+  begin(sending: Sending, repeatIds: string[], staysOpen: boolean): void;
   answerRepeats(isSkipping: boolean): void;
   approveSurprise(): void;
   dismiss(): void;
@@ -32,6 +33,8 @@ export function useSending(): SendingFlow {
   const [error, setError] = useState<unknown>(null);
   // A second tap can come before the button is drawn as busy, and a letter would go twice.
   const isUnderWay = useRef(false);
+  const staysOpen = useRef(false);
+  const navigation = useNavigation();
 
   async function send(sending: Sending): Promise<void> {
     if (isUnderWay.current) return;
@@ -46,18 +49,16 @@ export function useSending(): SendingFlow {
       setIsSending(false);
       return setError(failure);
     }
-    const { capsuleId, memories } = sending;
-    const count = memories.length;
-    if (sending.kind === 'photo') {
-      void rememberAdded(
-        client,
-        capsuleId,
-        memories.map(({ content }) => content),
-      );
-    }
+    const { capsuleId, memories, addedEarly } = sending;
+    const added = [...addedEarly, ...memories.map(({ content }) => content)];
+    const count = added.length;
+    if (sending.kind === 'photo') void rememberAdded(client, capsuleId, added);
     haptics.success();
     showToast(count > 0 ? t('capture.added', { count }) : t('capture.repeat.nothingNew'));
-    router.dismissTo(`/capsule/${capsuleId}`);
+    if (navigation.isFocused() && !staysOpen.current)
+      return router.dismissTo(`/capsule/${capsuleId}`);
+    isUnderWay.current = false;
+    setIsSending(false);
   }
 
   function previewOrSend(sending: Sending): void {
@@ -70,8 +71,11 @@ export function useSending(): SendingFlow {
     question,
     isSending,
     error,
-    begin(sending, repeatIds) {
-      if (repeatIds.length > 0) setQuestion({ about: 'repeats', sending, repeatIds });
+    begin(sending, repeatIds, shouldStay) {
+      staysOpen.current = shouldStay;
+      // If the screen was left while photos were going in, what is in the draft now was not agreed to.
+      if (!navigation.isFocused()) void send({ ...sending, memories: [] });
+      else if (repeatIds.length > 0) setQuestion({ about: 'repeats', sending, repeatIds });
       else previewOrSend(sending);
     },
     answerRepeats(isSkipping) {

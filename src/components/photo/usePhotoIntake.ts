@@ -11,7 +11,7 @@ export interface PhotoIntakeProps {
   room: number;
   /** Called in the order picked, a few at once, also after the component has gone. */
   onPrepared(prepared: PreparedMemory, fileName?: string): Promise<void>;
-  onBusyChange?(isBusy: boolean): void;
+  onBusyChange?(isBusy: boolean, hasRefusals: boolean): void;
 }
 
 export interface SkippedFile {
@@ -39,7 +39,12 @@ const IDLE: Intake = { total: 0, settled: 0, skipped: [], keptOfTooMany: null };
 export function usePhotoIntake(props: PhotoIntakeProps): PhotoIntake {
   const [intake, setIntake] = useState(IDLE);
   const latest = useRef(props);
-  const work = useRef({ unsettled: 0, tail: Promise.resolve(), stopper: new AbortController() });
+  const work = useRef({
+    unsettled: 0,
+    hasRefusals: false,
+    tail: Promise.resolve(),
+    stopper: new AbortController(),
+  });
   useEffect(() => {
     latest.current = props;
   });
@@ -58,7 +63,8 @@ export function usePhotoIntake(props: PhotoIntakeProps): PhotoIntake {
     if (files.length === 0) return;
 
     run.unsettled += files.length;
-    if (!wasBusy) latest.current.onBusyChange?.(true);
+    run.hasRefusals &&= wasBusy;
+    if (!wasBusy) latest.current.onBusyChange?.(true, false);
     run.tail = run.tail.then(() =>
       runBatch(files, {
         lookahead: PHOTO_LOOKAHEAD,
@@ -71,7 +77,8 @@ export function usePhotoIntake(props: PhotoIntakeProps): PhotoIntake {
             settled: current.settled + 1,
             skipped: failure ? [...current.skipped, { name, ...failure }] : current.skipped,
           }));
-          if (--run.unsettled === 0) latest.current.onBusyChange?.(false);
+          run.hasRefusals ||= failure !== null;
+          if (--run.unsettled === 0) latest.current.onBusyChange?.(false, run.hasRefusals);
         },
       }),
     );
@@ -81,7 +88,7 @@ export function usePhotoIntake(props: PhotoIntakeProps): PhotoIntake {
     work.current.stopper.abort();
     work.current = { ...work.current, unsettled: 0, stopper: new AbortController() };
     setIntake((current) => ({ ...current, total: current.settled, keptOfTooMany: null }));
-    props.onBusyChange?.(false);
+    props.onBusyChange?.(false, work.current.hasRefusals);
   }
 
   function dismissSkipped(): void {

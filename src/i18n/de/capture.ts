@@ -48,6 +48,10 @@ export const capture: Catalogue['capture'] = {
   },
   add: 'In die Kapsel legen',
   preparing: 'Fotos werden vorbereitet …',
+  early: {
+    title: 'Deine Fotos werden hinzugefügt',
+    message: 'Jedes wird gesendet, sobald es fertig ist. Lass die App offen, bis alle vorbereitet sind.',
+  },
   added: {
     one: 'Erinnerung hinzugefügt',
     other: '%{count} Erinnerungen hinzugefügt',

@@ -45,6 +45,10 @@ export const capture = {
   },
   add: 'Add to capsule',
   preparing: 'Preparing photos…',
+  early: {
+    title: 'Adding your photos',
+    message: 'Each one is sent as soon as it is ready. Keep the app open until all are prepared.',
+  },
   added: {
     one: 'Memory added',
     other: '%{count} memories added',

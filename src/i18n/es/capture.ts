@@ -47,6 +47,10 @@ export const capture: Catalogue['capture'] = {
   },
   add: 'Añadir a la cápsula',
   preparing: 'Preparando las fotos…',
+  early: {
+    title: 'Añadiendo tus fotos',
+    message: 'Cada una se envía en cuanto está lista. Deja la app abierta hasta que estén todas preparadas.',
+  },
   added: {
     one: 'Recuerdo añadido',
     other: '%{count} recuerdos añadidos',

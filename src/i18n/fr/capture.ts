@@ -48,6 +48,10 @@ export const capture: Catalogue['capture'] = {
   },
   add: 'Ajouter à la capsule',
   preparing: 'Préparation des photos…',
+  early: {
+    title: 'Ajout de tes photos',
+    message: 'Chacune est envoyée dès qu’elle est prête. Garde l’app ouverte jusqu’à ce qu’elles le soient toutes.',
+  },
   added: {
     one: 'Souvenir ajouté',
     other: '%{count} souvenirs ajoutés',

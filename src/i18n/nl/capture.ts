@@ -48,6 +48,10 @@ export const capture: Catalogue['capture'] = {
   },
   add: 'Aan capsule toevoegen',
   preparing: "Foto's voorbereiden…",
+  early: {
+    title: 'Je foto’s worden toegevoegd',
+    message: 'Elke foto wordt verstuurd zodra ze klaar is. Houd de app open tot ze allemaal zijn voorbereid.',
+  },
   added: {
     one: 'Herinnering toegevoegd',
     other: '%{count} herinneringen toegevoegd',

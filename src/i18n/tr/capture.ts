@@ -47,6 +47,10 @@ export const capture: Catalogue['capture'] = {
   },
   add: 'Kapsüle ekle',
   preparing: 'Fotoğraflar hazırlanıyor…',
+  early: {
+    title: 'Fotoğrafların ekleniyor',
+    message: 'Her biri hazır olur olmaz gönderilir. Hepsi hazırlanana kadar uygulamayı açık tut.',
+  },
   added: {
     one: 'Anı eklendi',
     other: '%{count} anı eklendi',

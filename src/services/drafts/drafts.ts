@@ -5,7 +5,6 @@ import { MEMORY_KINDS, type MemoryKind } from '@/domain/model';
 import { Refusal } from '@/domain/refusals';
 
 import type { Client } from '../client';
-import type { PreparedMemory } from '../preparedMemory';
 import type { StagedMemory } from '../queue/staging';
 import { BLANK_DRAFT, type Draft, hasWriting } from './draft';
 import { type DraftShelf, SavedDraft } from './savedDraft';
@@ -103,8 +102,8 @@ export class Drafts extends EventEmitter<{ changed: [] }> {
     if (saved.value) saved.update({ ...saved.value, capsuleId });
   }
 
-  async stage(capsuleId: string, prepared: PreparedMemory, fileName?: string): Promise<void> {
-    const item = await this.client.staging.stage(prepared, fileName);
+  /** Puts something that was just staged in the draft of its kind. */
+  keep(capsuleId: string, item: StagedMemory): void {
     const { kind } = item.content;
     this.write(kind, this.of(kind).value ?? BLANK_DRAFT, capsuleId);
     this.show(item);

@@ -3,6 +3,7 @@ import type { MemoryKind } from '@/domain/model';
 import { toLocalDay } from '@/domain/time';
 
 import type { Client } from '../client';
+import type { StagedMemory } from '../queue/staging';
 import { BLANK_DRAFT, type Draft, finishedNotes, letterContent, notesAsTyped } from './draft';
 import { draftsOf } from './drafts';
 
@@ -24,11 +25,15 @@ export function outgoingOf(client: Client, kind: MemoryKind, draft: Draft): Outg
   }
   return draftsOf(client)
     .itemsOf(kind)
-    .map(({ memoryId, content, takenDay }) => ({
-      memoryId,
-      content,
-      notes: finishedNotes(notesAsTyped(draft, memoryId), takenDay ?? today()),
-    }));
+    .map((item) => outgoingItem(draft, item));
+}
+
+export function outgoingItem(
+  draft: Draft,
+  { memoryId, content, takenDay }: StagedMemory,
+): Outgoing {
+  const notes = finishedNotes(notesAsTyped(draft, memoryId), takenDay ?? today());
+  return { memoryId, content, notes };
 }
 
 export interface Sending {
@@ -38,6 +43,8 @@ export interface Sending {
   memories: Outgoing[];
   /** Duplicates that leave the draft without being sent. */
   skippedIds: string[];
+  /** Photos of this batch that are in the queue already. */
+  addedEarly: MemoryContent[];
 }
 
 async function enqueue(client: Client, sending: Sending, memory: Outgoing): Promise<string> {

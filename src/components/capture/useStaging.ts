@@ -1,0 +1,63 @@
+import { useCallback, useRef, useState } from 'react';
+
+import type { EarlyAdd } from '@/services/drafts/earlyAdd';
+import type { PreparedMemory } from '@/services/preparedMemory';
+import { getClient } from '@/state/client';
+
+import { useDrafts } from './useDrafts';
+
+interface BatchEnd {
+  /** Some files were refused, and their messages have yet to be read. */
+  hasRefusals: boolean;
+}
+
+interface Staging {
+  isPreparing: boolean;
+  isAddingEarly: boolean;
+  stage(prepared: PreparedMemory, fileName?: string): Promise<void>;
+  onBatchChange(isBusy: boolean, hasRefusals: boolean): void;
+  /** Hands `early` the draft's photos and those still to come, until the batch is through. */
+  addEarly(early: EarlyAdd): Promise<BatchEnd>;
+}
+
+/** Takes what was picked or recorded into the draft, or past it once Add has been pressed. */
+export function useStaging(capsuleId: string): Staging {
+  const drafts = useDrafts();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [isAddingEarly, setIsAddingEarly] = useState(false);
+  const batch = useRef({ ended: Promise.resolve({ hasRefusals: false }), end(_: BatchEnd) {} });
+  const underWay = useRef<EarlyAdd>(null);
+
+  const stage = useCallback(
+    async (prepared: PreparedMemory, fileName?: string) => {
+      const item = await getClient().staging.stage(prepared, fileName);
+      const isTaken = underWay.current && (await underWay.current.take(item));
+      if (!isTaken) drafts.keep(capsuleId, item);
+    },
+    [drafts, capsuleId],
+  );
+
+  function onBatchChange(isBusy: boolean, hasRefusals: boolean): void {
+    setIsPreparing(isBusy);
+    if (isBusy) batch.current.ended = new Promise((resolve) => (batch.current.end = resolve));
+    else batch.current.end({ hasRefusals });
+  }
+
+  async function addEarly(early: EarlyAdd): Promise<BatchEnd> {
+    underWay.current = early;
+    setIsAddingEarly(true);
+    const taken = await Promise.all(
+      drafts
+        .itemsOf('photo')
+        .map(async (item) => ((await early.take(item)) ? [item.memoryId] : [])),
+    );
+    drafts.forget(taken.flat());
+    getClient().adapters.tabs.announce('drafts');
+    const end = await batch.current.ended;
+    underWay.current = null;
+    setIsAddingEarly(false);
+    return end;
+  }
+
+  return { isPreparing, isAddingEarly, stage, onBatchChange, addEarly };
+}
