@@ -1,6 +1,6 @@
 import type { Adapters } from '@/services/adapters';
 
-import { cipher } from './device/cipher.web';
+import { cipher, writeSegments } from './device/cipher.web';
 import { connectivity } from './device/connectivity.web';
 import { files } from './device/files.web';
 import { secrets } from './device/secrets.web';
@@ -16,6 +16,7 @@ export function createDeviceAdapters(): Adapters {
     files,
     secrets,
     cipher,
+    writeSegments,
     connectivity,
     tabs,
   };

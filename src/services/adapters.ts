@@ -1,4 +1,5 @@
 import type { Bytes, CipherEngine } from '@/crypto/engine';
+import type { StreamSecret } from '@/crypto/stream';
 
 /** A file that can be read in pieces, so that a large one is never held whole. */
 export interface ByteSource {
@@ -23,6 +24,13 @@ export interface SecretStore {
   set(name: string, value: string): Promise<void>;
   remove(name: string): Promise<void>;
 }
+
+/** Encrypts one part into the `FileStore`, as the segments that will be uploaded. */
+export type SegmentWriter = (
+  userFolder: string,
+  secret: StreamSecret,
+  source: ByteSource,
+) => Promise<{ bytes: number; segmentHashes: string[] }>;
 
 export interface FileUpload {
   /** A file in the `FileStore`. */
@@ -65,6 +73,8 @@ export interface Adapters {
   files: FileStore;
   secrets: SecretStore;
   cipher: CipherEngine;
+  /** For a device that can run `segmentWriter` on another thread. */
+  writeSegments?: SegmentWriter;
   connectivity: Connectivity;
   tabs: Tabs;
 }

@@ -1,23 +1,31 @@
-import { transfer } from 'comlink';
+import { proxy, type Remote, transfer } from 'comlink';
 
 import type { Bytes, CipherEngine } from '@/crypto/engine';
 import { nobleEngine } from '@/crypto/nobleEngine';
+import type { SegmentWriter } from '@/services/adapters';
+import { Problem } from '@/services/problems';
+import { segmentWriter } from '@/services/queue/segmentWriter';
 
-import { createWorkerPool } from '../photo/workerPool.web';
+import { createWorkerPool, WORKER_NOT_LOADED } from '../photo/workerPool.web';
+import type { CipherWorker } from './cipher.worker';
+import { files } from './files.web';
+import { sha256 } from './sha256.web';
 
-type Engine = Omit<CipherEngine, 'sha256'>;
-
-const inWorker = createWorkerPool<Engine>(
-  Math.min(3, navigator.hardwareConcurrency),
+const inWorker = createWorkerPool<CipherWorker>(
+  Math.min(4, navigator.hardwareConcurrency + 1),
   () => new Worker(new URL('./cipher.worker', window.location.href)),
 );
 
-/**
- * A worker cannot start offline unless its script is cached, and adding must work offline. A job
- * that failed for its own reasons fails here again in the same way.
- */
-function run<Result>(job: (engine: Engine) => Promise<Result>): Promise<Result> {
-  return inWorker(job).catch(() => job(nobleEngine));
+/** A worker cannot start offline unless its script is cached, and adding must work offline. */
+function run<Result>(
+  there: (worker: Remote<CipherWorker>) => Promise<Result>,
+  here: () => Promise<Result>,
+): Promise<Result> {
+  return inWorker(there).catch((error: Error) => {
+    if (error.message === WORKER_NOT_LOADED) return here();
+    // Only an error's message survives the way back from a worker.
+    throw error.message === 'device_full' ? new Problem('device_full') : error;
+  });
 }
 
 /** Posting a view would copy the whole buffer behind it. */
@@ -27,8 +35,31 @@ function copyOf(bytes: Bytes): Bytes {
 }
 
 export const cipher: CipherEngine = {
-  encrypt: (key, nonce, data) => run((engine) => engine.encrypt(key, nonce, copyOf(data))),
-  decrypt: (key, nonce, data) => run((engine) => engine.decrypt(key, nonce, copyOf(data))),
-  argon2id: (...input) => run((engine) => engine.argon2id(...input)),
-  sha256: async (data) => new Uint8Array(await crypto.subtle.digest('SHA-256', data)),
+  encrypt: nobleEngine.encrypt,
+  sha256,
+  decrypt: (key, nonce, data) =>
+    run(
+      (worker) => worker.decrypt(key, nonce, copyOf(data)),
+      () => nobleEngine.decrypt(key, nonce, data),
+    ),
+  argon2id: (...input) =>
+    run(
+      (worker) => worker.argon2id(...input),
+      () => nobleEngine.argon2id(...input),
+    ),
+};
+
+/** Encrypts, hashes and stores in a worker, so that the page only hands over the plaintext. */
+export const writeSegments: SegmentWriter = (folder, secret, source) => {
+  let readFailure: unknown;
+  const read = (offset: number, length: number): Promise<Bytes> =>
+    source.read(offset, length).then(copyOf, (error: unknown) => {
+      throw (readFailure = error);
+    });
+  return run(
+    (worker) => worker.writeSegments(folder, secret, source.size, proxy(read)),
+    () => segmentWriter({ cipher, files })(folder, secret, source),
+  ).catch((error: unknown) => {
+    throw readFailure ?? error;
+  });
 };

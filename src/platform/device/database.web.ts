@@ -9,7 +9,7 @@ export interface SealedSecret {
 }
 
 interface Stores extends DBSchema {
-  files: { key: string; value: Bytes };
+  files: { key: string; value: Bytes | Blob };
   secrets: { key: string; value: SealedSecret };
 }
 
@@ -20,7 +20,8 @@ export function database(): Promise<IDBPDatabase<Stores>> {
     upgrade(created) {
       created.createObjectStore('files');
       created.createObjectStore('secrets');
-      // Asks the browser not to evict unsent memories when the disk runs low.
+      // Asks the browser not to evict unsent memories when the disk runs low. Signing in gets here
+      // first, so this is the page and not a worker, which may not ask.
       void navigator.storage.persist();
     },
     // Safari drops the connection of a tab that has been in the background.

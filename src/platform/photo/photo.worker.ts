@@ -5,11 +5,8 @@ import { sourceFromBlob } from '@/services/byteSource';
 import type { PreparedPhoto } from '@/services/photo/preparedPhoto';
 import { prepareCover, preparePhoto } from '@/services/photo/preparePhoto';
 
+import { sha256 } from '../device/sha256.web';
 import { createRenderer, type HeicConverter } from './renderer.web';
-
-async function sha256(data: Bytes): Promise<Bytes> {
-  return new Uint8Array(await crypto.subtle.digest('SHA-256', data));
-}
 
 async function photo(file: Blob, convertHeic: HeicConverter): Promise<PreparedPhoto> {
   const renderer = createRenderer(convertHeic);

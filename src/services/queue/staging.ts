@@ -1,20 +1,19 @@
 import { z } from 'zod';
 
-import { ByteReader } from '@/crypto/byteReader';
 import { randomKey } from '@/crypto/context';
 import { fromBase64, toBase64 } from '@/crypto/encoding';
 import { newId } from '@/crypto/ids';
-import { encryptStream, type StreamSecret } from '@/crypto/stream';
+import type { StreamSecret } from '@/crypto/stream';
 import { type DeclaredMedia, declaredMedia } from '@/domain/api/media';
 import { memoryContent } from '@/domain/details';
-import { LIMITS } from '@/domain/limits';
 import { base64Key, id, MEDIA_PARTS } from '@/domain/model';
 
 import type { Adapters, ByteSource } from '../adapters';
 import type { MediaReader } from '../media/mediaReader';
-import { QUEUE_FOLDER, STAGED_FOLDER, stagedFolder, stagedSegment } from '../media/paths';
+import { QUEUE_FOLDER, STAGED_FOLDER, stagedFolder } from '../media/paths';
 import type { PreparedMemory } from '../preparedMemory';
 import type { Vault } from '../vault';
+import { segmentWriter } from './segmentWriter';
 
 const manifest = z.object({
   memoryId: id,
@@ -129,18 +128,8 @@ export class Staging {
     source: ByteSource,
     durationMs: number | null,
   ): Promise<DeclaredMedia> {
-    const { cipher, files } = this.adapters;
-    const { memoryId, part } = secret;
-    const ciphertext = new ByteReader(encryptStream(cipher, secret, source));
-    const segmentHashes: string[] = [];
-    let bytes = 0;
-    while (!(await ciphertext.isAtEnd())) {
-      const segment = await ciphertext.take(LIMITS.segmentBytes);
-      const path = this.vault.pathOf(stagedSegment(memoryId, part, segmentHashes.length));
-      const [hash] = await Promise.all([cipher.sha256(segment), files.write(path, segment)]);
-      segmentHashes.push(toBase64(hash));
-      bytes += segment.length;
-    }
-    return { id: newId(), part, bytes, segmentHashes, durationMs };
+    const write = this.adapters.writeSegments ?? segmentWriter(this.adapters);
+    const written = await write(this.vault.pathOf(''), secret, source);
+    return { id: newId(), part: secret.part, durationMs, ...written };
   }
 }
