@@ -8,6 +8,6 @@ export interface PreparedMemory {
   content: MemoryContent;
   /** The day that the file says it was made, as YYYY-MM-DD. */
   takenDay: string | null;
-  /** Thumbnails and previews are JPEG. A letter has no parts; every other kind has `full`. */
+  /** Thumbnails and previews are JPEG, or WebP from a phone when transparent. A letter has no parts; every other kind has `full`. */
   parts: Partial<Record<MediaPart, ByteSource>>;
 }
