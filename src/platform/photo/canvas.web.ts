@@ -8,19 +8,25 @@ export interface Painting {
   turn: Turn;
   /** JPEG has no transparency, and would show black. */
   isOnWhite?: boolean;
+  /** A canvas to paint over, which saves setting aside new memory. */
+  onto?: OffscreenCanvas;
 }
 
 export function paint(image: CanvasImageSource, painting: Painting): OffscreenCanvas {
-  const { area, size, turn, isOnWhite } = painting;
+  const { area, size, turn, isOnWhite, onto } = painting;
   const { width, height } = turnedSize(size, turn);
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = onto ?? new OffscreenCanvas(width, height);
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   // Keeps the canvas in memory, since its pixels go straight to an encoder.
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No canvas of this size');
+  context.resetTransform();
+  if (onto) context.clearRect(0, 0, width, height);
   if (isOnWhite) {
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
   }
+  context.imageSmoothingEnabled = area.width !== size.width || area.height !== size.height;
   // Plain interpolation skips pixels once a picture shrinks to under half.
   context.imageSmoothingQuality = area.width > 2 * size.width ? 'medium' : 'low';
   context.translate(width / 2, height / 2);
@@ -31,11 +37,13 @@ export function paint(image: CanvasImageSource, painting: Painting): OffscreenCa
   return canvas;
 }
 
-export async function encode(canvas: OffscreenCanvas, options: ImageEncodeOptions): Promise<Bytes> {
-  const file = await canvas.convertToBlob(options);
-  // Gives the pixels back now rather than at the next garbage collection.
-  canvas.width = 0;
-  return new Uint8Array(await file.arrayBuffer());
+export async function fileOf(canvas: OffscreenCanvas, options: ImageEncodeOptions): Promise<Bytes> {
+  return new Uint8Array(await (await canvas.convertToBlob(options)).arrayBuffer());
+}
+
+/** Also gives the pixels back now, rather than at the next garbage collection. */
+export function encode(canvas: OffscreenCanvas, options: ImageEncodeOptions): Promise<Bytes> {
+  return fileOf(canvas, options).finally(() => (canvas.width = 0));
 }
 
 export function wholeArea({ width, height }: Size): Area {

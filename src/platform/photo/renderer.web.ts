@@ -11,7 +11,7 @@ import {
   turnedSize,
 } from '@/services/photo/picture';
 
-import { encode, paint, wholeArea } from './canvas.web';
+import { encode, fileOf, paint, type Painting, wholeArea } from './canvas.web';
 import { decode, decodedSize } from './decode.web';
 
 /** Past this a decode takes over 100 MB, and the workers take turns. */
@@ -30,15 +30,36 @@ function scaleArea(area: Area, from: Size, to: Size): Area {
   return { x, y, width: area.width * across, height: area.height * down };
 }
 
-function paintCuts(image: ImageBitmap, picture: Picture, cuts: Cut[]): [Cut, OffscreenCanvas][] {
+/** A worker prepares one photo at a time, so each step can keep its canvas for the next photo. */
+const canvases = new Map<string, OffscreenCanvas>();
+
+function paintStep(step: string, image: CanvasImageSource, painting: Painting): OffscreenCanvas {
+  const { width, height } = turnedSize(painting.size, painting.turn);
+  const name = `${step}/${width > height}`;
+  const canvas = paint(image, { ...painting, onto: canvases.get(name) });
+  canvases.set(name, canvas);
+  return canvas;
+}
+
+/** Scaling and then turning takes half as long as doing both at once. */
+function paintCut(step: string, image: ImageBitmap, picture: Picture, cut: Cut): OffscreenCanvas {
   const { turn, mayBeTransparent: isOnWhite } = picture;
+  const area = scaleArea(cut.area, picture, image);
+  const scaled = paintStep(step, image, { area, size: cut, turn: NO_TURN, isOnWhite });
+  if (turn.degrees === 0 && !turn.isMirrored) return scaled;
+  return paintStep(`${step}/turned`, scaled, { area: wholeArea(scaled), size: cut, turn });
+}
+
+function paintCuts(image: ImageBitmap, picture: Picture, cuts: Cut[]): [Cut, OffscreenCanvas][] {
   const painted: [Cut, OffscreenCanvas][] = [];
   for (const cut of cuts) {
+    const step = String(painted.length);
     const [, larger] =
       painted.find(([{ area }]) => area.x === cut.area.x && area.y === cut.area.y) ?? [];
+    const size = turnedSize(cut, picture.turn);
     const canvas = larger
-      ? paint(larger, { area: wholeArea(larger), size: turnedSize(cut, turn), turn: NO_TURN })
-      : paint(image, { area: scaleArea(cut.area, picture, image), size: cut, turn, isOnWhite });
+      ? paintStep(step, larger, { area: wholeArea(larger), size, turn: NO_TURN })
+      : paintCut(step, image, picture, cut);
     painted.push([cut, canvas]);
   }
   return painted;
@@ -51,7 +72,7 @@ function shrink(picture: Picture, cuts: Cut[]): Promise<Bytes[]> {
     const painted = paintCuts(image, picture, cuts);
     image.close();
     const files = await Promise.all(
-      painted.map(([{ quality }, canvas]) => encode(canvas, { type: 'image/jpeg', quality })),
+      painted.map(([{ quality }, canvas]) => fileOf(canvas, { type: 'image/jpeg', quality })),
     );
     return files.map((file) => (profile ? withColourProfile(file, profile) : file));
   });
