@@ -195,3 +195,15 @@ test('sealing clears what this device had cached of the capsule', async () => {
     code: 'not_found',
   });
 });
+
+test('one dropped request does not leave the app believing that it is offline', async () => {
+  const { guest, capsuleId } = await guestInCapsule();
+  const { api } = guest.client;
+  guest.device.fetch = () => Promise.reject(new Error('connection lost'));
+  const params = { id: capsuleId };
+  await expect(api.call('getCapsule', { params }, { once: true })).rejects.toThrow('offline');
+  expect(api.isOnline).toBe(false);
+
+  guest.device.fetch = fetch;
+  await eventually(() => expect(api.isOnline).toBe(true));
+});

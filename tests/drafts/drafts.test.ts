@@ -125,7 +125,8 @@ it('keeps what a full disk stopped half way, and sends each photo once', async (
   const capsuleId = await person.createCapsule();
   const { client } = person;
   const drafts = draftsOf(client);
-  for (const seed of ['a', 'b', 'c']) drafts.keep(capsuleId, await client.staging.stage(photo(seed)));
+  for (const seed of ['a', 'b', 'c'])
+    drafts.keep(capsuleId, await client.staging.stage(photo(seed)));
   await drafts.of('photo').replace(captioned('Lake'));
   const send = () => {
     const memories = outgoingOf(client, 'photo', drafts.of('photo').value);
@@ -155,7 +156,8 @@ it('keeps what a full disk stopped half way, and sends each photo once', async (
 it('keeps a removed photo out after a restart and then deletes it, unless that was undone', async () => {
   const person = await world.person('Ada');
   const before = draftsOf(person.client);
-  for (const seed of ['undone', 'removed']) before.keep(randomUUID(), await person.client.staging.stage(photo(seed)));
+  for (const seed of ['undone', 'removed'])
+    before.keep(randomUUID(), await person.client.staging.stage(photo(seed)));
   const [undone, removed] = before.items;
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   before.removeSoon(undone)();

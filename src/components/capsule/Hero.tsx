@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   figure: { flexGrow: 1 },
   divided: { paddingLeft: spacing.sm, borderLeftWidth: 1, borderColor: colors.hairline },
 });

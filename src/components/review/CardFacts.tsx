@@ -45,7 +45,7 @@ export function CardFacts({ memory, twins, mayKeepOne, onKeepOne }: CardFactsPro
           <Text variant="label" numberOfLines={1}>
             {format.personName(author)}
           </Text>
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text variant="caption" tone="secondary" numberOfLines={2}>
             {where.filter(Boolean).join(' · ')}
           </Text>
         </View>

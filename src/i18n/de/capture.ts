@@ -50,7 +50,8 @@ export const capture: Catalogue['capture'] = {
   preparing: 'Fotos werden vorbereitet …',
   early: {
     title: 'Deine Fotos werden hinzugefügt',
-    message: 'Jedes wird gesendet, sobald es fertig ist. Lass die App offen, bis alle vorbereitet sind.',
+    message:
+      'Jedes wird gesendet, sobald es fertig ist. Lass die App offen, bis alle vorbereitet sind.',
   },
   added: {
     one: 'Erinnerung hinzugefügt',

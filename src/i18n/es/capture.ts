@@ -49,7 +49,8 @@ export const capture: Catalogue['capture'] = {
   preparing: 'Preparando las fotos…',
   early: {
     title: 'Añadiendo tus fotos',
-    message: 'Cada una se envía en cuanto está lista. Deja la app abierta hasta que estén todas preparadas.',
+    message:
+      'Cada una se envía en cuanto está lista. Deja la app abierta hasta que estén todas preparadas.',
   },
   added: {
     one: 'Recuerdo añadido',

@@ -50,7 +50,8 @@ export const capture: Catalogue['capture'] = {
   preparing: 'Préparation des photos…',
   early: {
     title: 'Ajout de tes photos',
-    message: 'Chacune est envoyée dès qu’elle est prête. Garde l’app ouverte jusqu’à ce qu’elles le soient toutes.',
+    message:
+      'Chacune est envoyée dès qu’elle est prête. Garde l’app ouverte jusqu’à ce qu’elles le soient toutes.',
   },
   added: {
     one: 'Souvenir ajouté',

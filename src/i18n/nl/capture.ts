@@ -50,7 +50,8 @@ export const capture: Catalogue['capture'] = {
   preparing: "Foto's voorbereiden…",
   early: {
     title: 'Je foto’s worden toegevoegd',
-    message: 'Elke foto wordt verstuurd zodra ze klaar is. Houd de app open tot ze allemaal zijn voorbereid.',
+    message:
+      'Elke foto wordt verstuurd zodra ze klaar is. Houd de app open tot ze allemaal zijn voorbereid.',
   },
   added: {
     one: 'Herinnering toegevoegd',

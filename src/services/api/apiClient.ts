@@ -24,6 +24,7 @@ const ATTEMPTS = 3;
 const TIMEOUT_MS = 45 * SECOND;
 /** A person is waiting, so a longer Retry-After is reported rather than sat out. */
 const LONGEST_WAIT_MS = 5 * SECOND;
+const RECHECK_MS = 2 * SECOND;
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -158,10 +159,12 @@ export class ApiClient extends EventEmitter<{ connection: [isOnline: boolean] }>
     }
   }
 
-  private setReachable(isReachable: boolean): void {
+  setReachable(isReachable: boolean): void {
     if (this.isReachable === isReachable) return;
     this.isReachable = isReachable;
     this.emit('connection', this.isOnline);
+    // After a blip the event stream may still be open, and nothing else would ask again.
+    if (!isReachable) void pause(RECHECK_MS).then(() => this.call('health', {}).catch(() => null));
   }
 }
 

@@ -66,6 +66,7 @@ export class LiveEvents extends EventEmitter<{ event: [LiveEvent] }> {
       const headers = { accept: 'text/event-stream' };
       const response = await this.api.open(LIVE_EVENTS_PATH, { headers, signal: watchdog.signal });
       for await (const piece of bodyPieces(response, watchdog)) {
+        this.api.setReachable(true);
         parser.feed(decoder.decode(piece, { stream: true }));
       }
     } finally {
