@@ -11,7 +11,7 @@ import { diskShelf } from '../storage/diskObjects';
 import { makeDirectory, syncPath, syncTree } from '../storage/durableFiles';
 import { copyEmbeddedDatabase } from '../storage/embeddedDatabase';
 import { type Findings, inspectObjects, listCommittedObjects } from './committedObjects';
-import { hashOfFile, readManifest, writeManifest } from './manifest';
+import { hashOfFile, loadBackupManifest, writeManifest } from './manifest';
 
 /** Media on disk, and a way to get a private copy of the embedded database that lists it. */
 interface Source {
@@ -35,7 +35,7 @@ function liveSource({ dataDir, databaseUrl }: Settings): Source {
 }
 
 async function backupSource(backup: string): Promise<Source> {
-  const { databaseFiles, databaseFolders } = await readManifest(backup);
+  const { databaseFiles, databaseFolders } = await loadBackupManifest(backup);
   async function copyDatabase(copy: string): Promise<void> {
     await cp(databasePath(backup), copy, { recursive: true });
     for (const name of databaseFolders) await mkdir(join(copy, name), { recursive: true });

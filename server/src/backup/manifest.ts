@@ -45,7 +45,7 @@ export async function writeManifest(backup: string): Promise<void> {
   await writeDurably(manifestPath(backup), JSON.stringify(manifest, null, 1));
 }
 
-export async function readManifest(backup: string): Promise<Manifest> {
+export async function loadBackupManifest(backup: string): Promise<Manifest> {
   const content = await readFile(manifestPath(backup), 'utf8')
     .then(JSON.parse)
     .catch((error) => {

@@ -24,11 +24,11 @@ import { useDraftForm } from './useDraftForm';
 import { useDrafts, useFromDrafts } from './useDrafts';
 import { useMembers } from './useMembers';
 
-export type EditableMemory = OpenedMemory & { details: MemoryDetails };
+export type ReadableMemory = OpenedMemory & { details: MemoryDetails };
 
 interface Props {
   capsule: OpenedCapsule;
-  memory: EditableMemory;
+  memory: ReadableMemory;
   /** The server holds a newer revision, which must be read before saving over it. */
   onOutdated(): void;
 }

@@ -9,16 +9,16 @@ import { Problem } from '@/services/problems';
 import { getClient } from '@/state/client';
 import { useT } from '@/state/locale';
 
-import { type EditableMemory, EditForm } from './EditForm';
+import { type ReadableMemory, EditForm } from './EditForm';
 import { StrandedEdit } from './StrandedEdit';
 import { useFromDrafts, useLoadedDrafts } from './useDrafts';
 
 interface Subject {
   capsule: OpenedCapsule;
-  memory: EditableMemory;
+  memory: ReadableMemory;
 }
 
-function hasDetails(memory: OpenedMemory): memory is EditableMemory {
+function hasDetails(memory: OpenedMemory): memory is ReadableMemory {
   return memory.details !== null;
 }
 
