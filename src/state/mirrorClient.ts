@@ -10,8 +10,9 @@ import { throttled } from './throttle';
 import { loadViewedCapsules } from './viewedCapsules';
 
 const PROGRESS_INTERVAL_MS = 120;
-/** Fifty photos arriving should cost a few reads of the counts, not fifty. */
 const REFRESH_INTERVAL_MS = 250;
+/** Fifty photos being sent should cost a few reads of the counts, not fifty. */
+const REFRESH_WHILE_SENDING_MS = 2000;
 
 type Tag = Parameters<typeof serverApi.util.invalidateTags>[0][number];
 
@@ -25,12 +26,14 @@ function tagsOf(event: LiveEvent): Tag[] {
 
 function refreshOnChanges({ live, queue }: Client): void {
   const stale: Tag[] = [];
-  const refresh = throttled(REFRESH_INTERVAL_MS, () =>
-    store.dispatch(serverApi.util.invalidateTags(stale.splice(0))),
-  );
+  const refresh = (): unknown => store.dispatch(serverApi.util.invalidateTags(stale.splice(0)));
+  const refreshSoon = throttled(REFRESH_INTERVAL_MS, refresh);
+  const refreshLater = throttled(REFRESH_WHILE_SENDING_MS, refresh);
   const onEvent = (event: LiveEvent): void => {
     stale.push(...tagsOf(event));
-    refresh();
+    const isSending = queue.entries().some(({ status }) => status === 'sending');
+    if (isSending && event.type === 'memories') refreshLater();
+    else refreshSoon();
   };
   live.on('event', onEvent);
   queue.on('delivered', ({ capsuleId }) => onEvent({ type: 'memories', capsuleId, memoryIds: [] }));

@@ -8,11 +8,17 @@ import { launchChromium, PHONE, signInBrowser, WEB_ROOT } from '../support/brows
 import { fillDemo } from './fill';
 
 const FOLDER = 'docs/screenshots';
+const LETTER =
+  'Dear us,\nToday it rained at noon, and nobody minded. Do we still dance in the kitchen?';
 
 async function main() {
   const server = await startTestServer({ webRoot: WEB_ROOT });
   const [owner] = await fillDemo(server.url, server.clock);
   const [collecting] = await owner.client.capsules.list();
+  const { items } = await owner.client.api.call('listNotices', { query: {} });
+  await owner.client.api.call('markNoticesRead', {
+    body: { noticeIds: items.map(({ id }) => id) },
+  });
   const context = await (await launchChromium()).newContext({ ...PHONE, deviceScaleFactor: 2 });
   const page = await signInBrowser(context, owner);
   const paths = {
@@ -25,8 +31,12 @@ async function main() {
   mkdirSync(FOLDER, { recursive: true });
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(server.url + path);
-    // Long enough for pictures to arrive and notices to go.
-    await page.waitForTimeout(10_000);
+    if (name === 'add') {
+      await page.getByRole('tab', { name: 'Letter' }).click();
+      await page.getByRole('textbox', { name: 'Your letter' }).pressSequentially(LETTER);
+    }
+    // Long enough for the pictures to arrive.
+    await page.waitForTimeout(3000);
     await sharp(await page.screenshot())
       .webp({ quality: 85 })
       .toFile(`${FOLDER}/${name}.webp`);

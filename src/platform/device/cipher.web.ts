@@ -12,7 +12,7 @@ import { files } from './files.web';
 import { sha256 } from './sha256.web';
 
 const inWorker = createWorkerPool<CipherWorker>(
-  Math.min(4, navigator.hardwareConcurrency + 1),
+  Math.min(3, navigator.hardwareConcurrency),
   () => new Worker(new URL('./cipher.worker', window.location.href)),
 );
 
