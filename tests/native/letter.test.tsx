@@ -14,7 +14,10 @@ import { store } from '@/state/store';
 import { Commands } from '../../node_modules/react-native-enriched-html/lib/module/spec/EnrichedTextInputNativeComponent';
 import { startPhoneWorld } from './support/phoneWorld';
 
-jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  useNavigation: () => ({ isFocused: () => true }),
+  router: { dismissTo: jest.fn() },
+}));
 
 // The date picker and the other tabs' players, which need a phone even to be imported.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
