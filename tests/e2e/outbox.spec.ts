@@ -145,3 +145,28 @@ test('a damaged record is named, and harms no other', async ({ world, visit }) =
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('Everything is delivered')).toBeVisible();
 });
+
+test('photos and letters can be added when the connection went before Add Memory was opened', async ({
+  world,
+  visit,
+}) => {
+  const { owner, guest, capsuleId } = await capsuleOfTwo(world);
+  const page = await visit(guest, '/health');
+  const fetched = [/browserChunk-/, /clipTools-/].map((name) => page.waitForResponse(name));
+  const photoWorker = page.waitForEvent('worker', (worker) => worker.url().includes('/photo-'));
+  await page.goto(`/capsule/${capsuleId}`);
+  for (const response of fetched) await (await response).finished();
+  await (await photoWorker).evaluate(() => true);
+  await page.context().setOffline(true);
+
+  await button(page, 'Add memory').click();
+  await queuePhotos(page, ['a']);
+  await button(page, 'Add memory').click();
+  await openLetter(page);
+  await page.keyboard.type('From the cellar');
+  await addButton(page).click();
+  await expect(page.getByRole('link', { name: /2 memories waiting to be sent/ })).toBeVisible();
+
+  await page.context().setOffline(false);
+  await arrived(owner, capsuleId, 2);
+});

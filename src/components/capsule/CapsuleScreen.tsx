@@ -2,6 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAddingTools } from '@/components/capture/useAddingTools';
 import { MemoryGrid } from '@/components/grid/MemoryGrid';
 import { Button, Notice, RowGroup, Screen } from '@/components/kit';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
@@ -42,6 +43,7 @@ function Capsule({ capsule }: { capsule: OpenedCapsule }): ReactNode {
   const t = useT();
   const { id } = capsule;
   useOpensOnTime(capsule);
+  useAddingTools(!whyNotAdd(capsule));
   useFocusEffect(useCallback(() => markCapsuleViewed(id), [id]));
 
   const hasGrid = memoryScope(capsule).own && !whyNotSeeContent(capsule);

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAddingTools } from '@/components/capture/useAddingTools';
 import { useResumeInvitation } from '@/components/join/useResumeInvitation';
 import { Button, Dock, EmptyState, FailureState, Screen, Spinner } from '@/components/kit';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
+import { whyNotAdd } from '@/domain/rules/memory';
 import { useCapsulesQuery } from '@/state/capsuleQueries';
 import { useT } from '@/state/locale';
 import { spacing } from '@/theme';
@@ -18,6 +20,7 @@ const join = (): void => router.push('/join');
 function Capsules(): ReactNode {
   const t = useT();
   const { data: capsules, error, refetch } = useCapsulesQuery();
+  useAddingTools(capsules?.some((capsule) => !whyNotAdd(capsule)) ?? false);
   if (!capsules) return error ? <FailureState error={error} onRetry={refetch} /> : <Spinner />;
 
   if (capsules.length === 0) {
