@@ -79,6 +79,9 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
   const { repeatIds, addedHashes } = useRepeats(capsule.id, photos);
   const letterTools = useLetterTools();
   const flow = useSending();
+  // Sending clears the draft, and an editor must not be started on a screen that is going away.
+  const [editorKey, setEditorKey] = useState(generation);
+  if (!flow.isSending && editorKey !== generation) setEditorKey(generation);
 
   const switchCapsule = useCallback(
     (capsuleId: string) => {
@@ -199,7 +202,7 @@ export function Composer({ capsule, capsules, onSwitch }: Props): ReactNode {
       )}
       {kind === 'letter' && (
         <LetterField
-          key={generation}
+          key={editorKey}
           control={control}
           initialLetter={saved.value?.letter ?? []}
           tools={letterTools}

@@ -19,14 +19,16 @@ export const test = base.extend<{ world: World; visit: Visit }>({
     await world.close();
   },
 
-  visit: async ({ browser, world }, use) => {
+  visit: async ({ browser, world }, use, testInfo) => {
     const contexts = [];
     const faults: string[] = [];
+    const loggedErrors: string[] = [];
     await use(async (who, path = '/', options = {}) => {
       const context = await browser.newContext({ ...PHONE, baseURL: world.server.url, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => faults.push(String(webError.error().stack)));
       context.on('console', (message) => {
+        if (message.type() === 'error') loggedErrors.push(message.text());
         if (message.text().includes('Content Security Policy')) faults.push(message.text());
       });
       context.on('request', (request) => {
@@ -39,6 +41,8 @@ export const test = base.extend<{ world: World; visit: Visit }>({
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    // What the error boundary caught shows only here.
+    if (testInfo.errors.length > 0) console.error(loggedErrors.join('\n'));
     expect(faults).toEqual([]);
   },
 });
